@@ -1,0 +1,151 @@
+import type { DayPlan } from '@/lib/program/day-plan';
+
+export const FINDING_BALANCE_DAYS: DayPlan[] = [
+  {
+    index: 16,
+    title: 'Taking Root',
+    level: 'moderate',
+    intention: 'Wobble, step down and begin again.',
+    focus: 'Standing balance',
+    mainExerciseId: 'tree',
+    sections: {
+      warmup: [
+        ['easy_seat', 60],
+        ['shoulder_rolls', 32],
+        ['standing_side_bend', 30],
+        ['half_sun_salutation', 72],
+      ],
+      pose: [
+        ['mountain', 30],
+        ['tree', 30],
+        ['chair', 35],
+        ['warrior_2', 40],
+        ['tree', 40],
+        ['standing_forward_fold', 40],
+      ],
+      breathing: [['box_breathing', 96]],
+      cooldown: [
+        ['figure_four', 40],
+        ['final_relaxation', 120],
+      ],
+    },
+  },
+  {
+    index: 17,
+    title: 'Steady Hands',
+    level: 'moderate',
+    intention: 'Spread your fingers and find balance near the floor.',
+    focus: 'Arms and core',
+    mainExerciseId: 'kneeling_side_plank',
+    sections: {
+      warmup: [
+        ['easy_seat', 60],
+        ['wrist_release', 42],
+        ['shoulder_rolls', 32],
+        ['cat_cow', 56],
+      ],
+      pose: [
+        ['bird_dog', 35],
+        ['plank', 30],
+        ['childs_pose', 35],
+        ['kneeling_side_plank', 30],
+        ['gate', 35],
+        ['downward_dog', 35],
+        ['puppy', 40],
+      ],
+      breathing: [['equal_breathing', 90]],
+      cooldown: [
+        ['wrist_release', 30],
+        ['supine_twist', 45],
+        ['final_relaxation', 130],
+      ],
+    },
+  },
+  {
+    index: 18,
+    title: 'A Still Point',
+    level: 'moderate',
+    intention: 'Rest your eyes on one spot and let the rest follow.',
+    focus: 'Legs and focus',
+    mainExerciseId: 'high_lunge',
+    sections: {
+      warmup: [
+        ['childs_pose', 60],
+        ['cat_cow', 48],
+        ['low_lunge', 35],
+        ['half_sun_salutation', 72],
+      ],
+      pose: [
+        ['high_lunge', 40],
+        ['side_angle', 35],
+        ['triangle', 35],
+        ['tree', 45],
+        ['garland', 40],
+      ],
+      breathing: [['box_breathing', 96]],
+      cooldown: [
+        ['head_to_knee', 40],
+        ['final_relaxation', 130],
+      ],
+    },
+  },
+  {
+    index: 19,
+    title: 'Taking Flight',
+    level: 'moderate',
+    intention: 'Lean into the unknown, one leg at a time.',
+    focus: 'Balance and hamstrings',
+    mainExerciseId: 'warrior_3',
+    sections: {
+      warmup: [
+        ['constructive_rest', 60],
+        ['pelvic_tilts', 36],
+        ['cat_cow', 40],
+        ['bird_dog', 30],
+        ['half_sun_salutation', 48],
+      ],
+      pose: [
+        ['chair', 35],
+        ['high_lunge', 35],
+        ['pyramid', 35],
+        ['warrior_3', 30],
+        ['standing_forward_fold', 40],
+      ],
+      breathing: [['long_exhale', 90]],
+      cooldown: [
+        ['seated_twist', 35],
+        ['figure_four', 40],
+        ['happy_baby', 40],
+        ['final_relaxation', 130],
+      ],
+    },
+  },
+  {
+    index: 20,
+    title: 'Even Keel',
+    level: 'easy',
+    intention: 'Let the floor do the balancing today.',
+    focus: 'Rest and release',
+    mainExerciseId: 'butterfly',
+    sections: {
+      warmup: [
+        ['constructive_rest', 60],
+        ['pelvic_tilts', 48],
+        ['knees_to_chest', 40],
+      ],
+      pose: [
+        ['bridge', 35],
+        ['constructive_rest', 30],
+        ['figure_four', 50],
+        ['supine_twist', 45],
+      ],
+      breathing: [['equal_breathing', 120]],
+      cooldown: [
+        ['neck_release', 48],
+        ['butterfly', 55],
+        ['seated_forward_fold', 50],
+        ['final_relaxation', 150],
+      ],
+    },
+  },
+];
