@@ -44,7 +44,7 @@ export const FULL_FLOW_DAYS: DayPlan[] = [
       warmup: [
         ['mountain', 60],
         ['arm_sweeps', 40],
-        ['half_sun_salutation', 48],
+        ['half_sun_salutation', 72],
       ],
       pose: [
         ['sun_salutation', 180],
@@ -151,11 +151,10 @@ export const FULL_FLOW_DAYS: DayPlan[] = [
         ['cobra', 30],
         ['childs_pose', 40],
       ],
-      breathing: [
-        ['belly_breathing', 80],
-        ['easy_seat', 40],
-      ],
+      breathing: [['belly_breathing', 80]],
       cooldown: [
+        ['easy_seat', 40],
+        ['knees_to_chest', 30],
         ['supine_twist', 40],
         ['final_relaxation', 180],
       ],

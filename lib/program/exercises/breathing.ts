@@ -33,9 +33,9 @@ export const BREATHING_EXERCISES: Exercise[] = [
     motion: buildBreathMotion({ inhaleSec: 4, holdSec: 0, exhaleSec: 4 }),
     met: MET.resting,
     instruction:
-      'Sit cross-legged, hands on your belly. Feel it swell as you breathe in for four, and soften out for four.',
+      'Sit cross-legged, hands on your belly. Breathe in for four and feel it swell. Breathe out for four.',
     gentleInstruction:
-      'Sit on a cushion, hands on your belly. Feel it rise and fall. Follow my count only as far as feels easy.',
+      'Sit on a cushion, hands on your belly, and feel it rise and fall. Take shorter breaths if you need to.',
     howTo: [
       'Sit tall and rest both hands on your belly.',
       'Breathe in through your nose for four seconds and feel your belly swell.',

@@ -11,9 +11,9 @@ export const COOL_DOWNS: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'From hands and knees, sink your hips to your heels. Reach your arms forward and rest your forehead down.',
+      'Kneel and sink your hips back to your heels. Reach your arms forward and rest your forehead on the mat.',
     gentleInstruction:
-      'From hands and knees, widen your knees and ease your hips back. Rest your arms and forehead on a cushion.',
+      'Kneel with your knees wide and ease your hips back. Rest your arms and forehead on a cushion.',
     howTo: [
       'From hands and knees, sink your hips back towards your heels.',
       'Walk your hands forward and rest your forehead on the mat.',
@@ -56,7 +56,7 @@ export const COOL_DOWNS: Exercise[] = [
     instruction:
       'Bring the soles of your feet together and let your knees fall open. Hold your ankles and sit tall.',
     gentleInstruction:
-      'Sit on a cushion, soles together, feet well away from you. Let your knees fall open, hands on your shins.',
+      'Bring the soles of your feet together, well away from you. Let your knees fall open, hands on your shins.',
     howTo: [
       'Sit with the soles of your feet together.',
       'Hold your ankles and lengthen your spine.',
@@ -78,7 +78,7 @@ export const COOL_DOWNS: Exercise[] = [
     instruction:
       'Stretch both legs out in front. Sit tall, then tip forward from your hips and rest your hands on your shins.',
     gentleInstruction:
-      'Sit on a cushion, legs in front, knees well bent. Hands on your thighs, tip forward a little and breathe.',
+      'Take both legs in front, knees well bent. Hands on your thighs, tip forward a little and breathe.',
     howTo: [
       'Sit with both legs long and your toes pointing up.',
       'Lengthen your spine, then tip forward from your hips.',

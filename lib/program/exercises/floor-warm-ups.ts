@@ -62,9 +62,9 @@ export const FLOOR_WARM_UPS: Exercise[] = [
     },
     met: MET.hatha,
     instruction:
-      'Sit cross-legged. Ease your left ear towards your left shoulder, return to centre, then change sides.',
+      'Sit tall. Ease your left ear towards your left shoulder, return to centre, then change sides.',
     gentleInstruction:
-      'Sit tall on a cushion. Tilt your head just a little to the left, return to centre, then change sides.',
+      'Shoulders heavy, tilt your head just a little to the left, return to centre, then change sides.',
     howTo: [
       'Sit tall with your legs crossed and your shoulders heavy.',
       'Tilt one ear towards its shoulder, keeping your face forward.',
@@ -83,9 +83,9 @@ export const FLOOR_WARM_UPS: Exercise[] = [
     motion: { type: 'flow', cycleSec: 4, phases: [] },
     met: MET.hatha,
     instruction:
-      'Sit tall, hands on your knees. Roll your shoulders up, back and down, and keep circling slowly.',
+      'Rest your hands on your knees. Roll your shoulders up, back and down, and keep circling slowly.',
     gentleInstruction:
-      'Sit comfortably, hands in your lap. Roll your shoulders up, back and down in small, easy circles.',
+      'Rest your hands in your lap. Roll your shoulders up, back and down in small, easy circles.',
     howTo: [
       'Sit cross-legged with your hands resting on your knees.',
       'Lift your shoulders towards your ears, then draw them back.',
@@ -124,12 +124,13 @@ export const FLOOR_WARM_UPS: Exercise[] = [
     sanskritName: 'Parivrtta Sukhasana',
     bodyAreas: ['Back', 'Neck'],
     position: 'seated',
+    exitCue: 'Unwind slowly.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
       'Sit cross-legged and turn to the left. Right hand on your left knee, left hand on the floor behind you.',
     gentleInstruction:
-      'Sit cross-legged on a cushion, hands on your thighs. Grow tall and turn your chest a little to the left.',
+      'Cross your legs loosely, hands on your thighs. Grow tall and turn your chest a little to the left.',
     howTo: [
       'Sit cross-legged and lengthen your spine as you breathe in.',
       'Breathe out and turn, taking one hand to the opposite knee and the other behind you.',
@@ -178,9 +179,9 @@ export const FLOOR_WARM_UPS: Exercise[] = [
     },
     met: MET.hatha,
     instruction:
-      'On hands and knees, inhale to dip your belly and lift your chest. Exhale to round your back.',
+      'Wrists under shoulders, knees under hips. Inhale to dip your belly and look ahead. Exhale to round your back.',
     gentleInstruction:
-      'On hands and knees, cushion your knees. Inhale to dip your belly a little. Exhale to round your back.',
+      'Hands on the mat, knees on a cushion. Inhale to dip your belly a little. Exhale to round your back.',
     howTo: [
       'Start on hands and knees, wrists under shoulders and knees under hips.',
       'Breathe in, let your belly dip and lift your chest.',

@@ -12,9 +12,9 @@ export const KNEELING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'From hands and knees, tuck your toes and lift your hips up and back. Lengthen your spine, let your heels sink.',
+      'Plant both hands, tuck your toes and lift your hips up and back, into an upside-down V. Let your heels sink.',
     gentleInstruction:
-      'From hands and knees, tuck your toes and lift your hips, knees deeply bent. Come down whenever you need to.',
+      'Plant both hands, tuck your toes and lift your hips high, knees deeply bent. Come down whenever you need to.',
     howTo: [
       'Start on hands and knees, fingers spread wide.',
       'Tuck your toes and lift your hips up and back.',
@@ -34,7 +34,7 @@ export const KNEELING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Hands under shoulders, arms straight. Step back on to your toes, body in one long line. Keep breathing.',
+      'Plant your hands under your shoulders. Step back on to your toes, body in one long line. Keep breathing.',
     gentleInstruction:
       'Hands under shoulders. Walk your knees back and keep them down, in one line from head to knees. Breathe.',
     howTo: [
@@ -55,7 +55,7 @@ export const KNEELING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Lean on your left hand and knee. Stretch your right leg back, foot down. Turn open and lift your right arm.',
+      'Lean on your left hand and knee. Stretch your right leg back, foot down. Turn sideways, right arm up.',
     gentleInstruction:
       'Lean on your left hand and knee. Stretch your right leg back, foot down. Turn sideways, right hand on hip.',
     howTo: [
@@ -98,7 +98,7 @@ export const KNEELING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'From hands and knees, step your left foot forward, knee over ankle. Right knee down, reach your arms up.',
+      'Kneel and step your left foot forward, knee over ankle. Keep your right knee down and reach both arms up.',
     gentleInstruction:
       'Kneel on a cushion. Step your left foot forward, knee over ankle, and rest both hands on that thigh.',
     howTo: [

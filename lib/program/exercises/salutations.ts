@@ -4,7 +4,7 @@ import type { Phase } from '@/lib/program/types';
 const OPENING_PHASES: Phase[] = [
   { durationSec: 4, cue: 'Inhale, reach up', label: 'Reach up' },
   { durationSec: 4, cue: 'Exhale, fold forward', label: 'Fold' },
-  { durationSec: 4, cue: 'Inhale, lift halfway', label: 'Lift halfway' },
+  { durationSec: 4, cue: 'Halfway up, flat back', label: 'Lift halfway' },
 ];
 
 const FLOOR_PHASES: Phase[] = [
@@ -56,7 +56,7 @@ export const SALUTATIONS: Exercise[] = [
       ],
     },
     met: MET.vinyasa,
-    instruction: 'Inhale, reach up.',
+    instruction: 'First, reach up.',
     gentleInstruction: 'Knees bent, reach up.',
     howTo: [
       'From Mountain, breathe in and reach up, then breathe out and fold forward.',
@@ -81,7 +81,7 @@ export const SALUTATIONS: Exercise[] = [
       gentlePhases: [...OPENING_PHASES, ...GENTLE_FLOOR_PHASES, ...CLOSING_PHASES],
     },
     met: MET.sunSalutation,
-    instruction: 'Inhale, reach up.',
+    instruction: 'First, reach up.',
     gentleInstruction: 'Knees bent, reach up.',
     howTo: [
       'From the front of your mat, reach up, fold, lift halfway and step back to Plank.',

@@ -30,6 +30,7 @@ export const STANDING_POSES: Exercise[] = [
     sanskritName: 'Ardha Uttanasana',
     bodyAreas: ['Hamstrings', 'Back'],
     position: 'standing',
+    exitCue: 'Rise slowly.',
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
@@ -79,7 +80,7 @@ export const STANDING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Feet hip-width apart. Bend your knees, sit your hips back and reach your arms up. Weight in your heels.',
+      'Feet hip-width apart. Bend your knees and sit back, as if on to a chair. Reach both arms up.',
     gentleInstruction:
       'Feet hip-width apart, hands on your thighs. Bend your knees a little and sit back, as if on a high stool.',
     howTo: [
@@ -101,9 +102,9 @@ export const STANDING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Step wide, toes turned out. Bend your knees over your ankles. Lift your elbows to shoulder height, hands up.',
+      'Feet wide, toes turned out. Bend your knees over your ankles. Lift your elbows to shoulder height, hands up.',
     gentleInstruction:
-      'Step wide, toes turned out. Bend your knees a little, rest your hands on your thighs and keep your back tall.',
+      'Feet wide, toes turned out. Bend your knees a little, rest your hands on your thighs and keep your back tall.',
     howTo: [
       'Step your feet wide and turn your toes out.',
       'Bend your knees over your ankles, keeping your back upright.',
@@ -125,9 +126,9 @@ export const STANDING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Step wide, toes pointing forward. Fold from your hips and bring your hands to the floor under your shoulders.',
+      'Feet wide, toes pointing forward. Fold from your hips and bring your hands to the floor under your shoulders.',
     gentleInstruction:
-      'Step wide, toes forward, knees bent. Tip halfway, hands on your thighs, and keep your head above your heart.',
+      'Feet wide, toes forward, knees bent. Tip halfway, hands on your thighs, and keep your head above your heart.',
     howTo: [
       'Step your feet wide apart and make them parallel.',
       'Fold from your hips and place your hands on the floor under your shoulders.',
@@ -171,7 +172,7 @@ export const STANDING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Feet just wider than your hips, toes out. Squat low, palms together, elbows inside your knees. Lift your chest.',
+      'Feet just wider than your hips, toes out. Squat low with your palms together, elbows inside your knees.',
     gentleInstruction:
       'Feet just wider than your hips, toes out. Squat only halfway and rest your forearms on your thighs.',
     howTo: [

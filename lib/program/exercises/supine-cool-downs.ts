@@ -52,6 +52,7 @@ export const SUPINE_COOL_DOWNS: Exercise[] = [
     sanskritName: 'Supta Matsyendrasana',
     bodyAreas: ['Back', 'Chest', 'Hips'],
     position: 'supine',
+    exitCue: 'Unwind slowly.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
@@ -77,7 +78,7 @@ export const SUPINE_COOL_DOWNS: Exercise[] = [
     motion: { type: 'hold', isSided: false },
     met: MET.hatha,
     instruction:
-      'Draw your knees in wide and turn your soles to the ceiling. Hold your ankles or shins, back heavy on the mat.',
+      'Draw your knees in wide and turn your soles to the ceiling. Hold your ankles or shins and keep your head down.',
     gentleInstruction:
       'Draw your knees in wide and hold behind your thighs. Let your feet hang and your back rest on the mat.',
     howTo: [

@@ -8,10 +8,11 @@ export const WARRIOR_POSES: Exercise[] = [
     sanskritName: 'Ashta Chandrasana',
     bodyAreas: ['Legs', 'Hips'],
     position: 'standing',
+    exitCue: 'Step forward.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Eyes open. Step your right foot far back, heel lifted. Bend your left knee over the ankle and reach up.',
+      'Eyes open. Step your right foot far back, heel lifted. Bend your left knee over the ankle and raise both arms.',
     gentleInstruction:
       'Eyes open, hands on hips. Take a short step back with your right foot, heel lifted. Soften your left knee.',
     howTo: [
@@ -30,12 +31,13 @@ export const WARRIOR_POSES: Exercise[] = [
     sanskritName: 'Virabhadrasana I',
     bodyAreas: ['Legs', 'Hips', 'Shoulders'],
     position: 'standing',
+    exitCue: 'Step forward.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Left foot in front, right foot well back, heel down. Bend your left knee, hips facing forward, and reach up.',
+      'Step your right foot well back, heel down. Bend your left knee, hips facing forward, and raise both arms.',
     gentleInstruction:
-      'Left foot in front, right foot a short step back, heel down. Hands on hips, bend your left knee a little.',
+      'Take a short step back with your right foot, heel down. Hands on hips, bend your left knee a little.',
     howTo: [
       'Step one foot well back and set the heel down, toes turned out a little.',
       'Bend your front knee over the ankle and turn your hips forward.',
@@ -43,7 +45,7 @@ export const WARRIOR_POSES: Exercise[] = [
     ],
     easierOption: 'Shorten your stance and keep your hands on your hips or on a chair back.',
     caution:
-      'If your back knee or lower back pinches, step your feet wider apart and closer in length.',
+      'If your back knee or lower back pinches, shorten your stance and keep your feet hip-width apart.',
   },
   {
     id: 'warrior_2',
@@ -55,9 +57,9 @@ export const WARRIOR_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Step wide, left toes out. Bend your left knee over the ankle. Reach both arms out and look past your left hand.',
+      'Feet wide, turn your left toes out. Bend that knee over the ankle. Arms out wide, look past your left hand.',
     gentleInstruction:
-      'Step a little wider than your shoulders, left toes out. Hands on hips, bend your left knee slightly.',
+      'Step your feet fairly wide and turn your left toes out. Hands on hips, bend your left knee a little.',
     howTo: [
       'Step your feet wide and turn one foot out.',
       'Bend that knee over the ankle and keep the other leg straight.',
@@ -75,6 +77,7 @@ export const WARRIOR_POSES: Exercise[] = [
     sanskritName: 'Virabhadrasana III',
     bodyAreas: ['Legs', 'Core', 'Hamstrings'],
     position: 'standing',
+    exitCue: 'Stand tall.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
@@ -101,7 +104,7 @@ export const WARRIOR_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Feet wide, left toes out, left knee bent. Right hand on your back thigh, sweep your left arm up and back.',
+      'Feet wide, left toes out, left knee bent. Right hand on your right thigh, sweep your left arm up and back.',
     gentleInstruction:
       'Feet fairly wide, left toes out, left knee soft. Right hand on your hip, lift your left arm and stay upright.',
     howTo: [
@@ -120,6 +123,7 @@ export const WARRIOR_POSES: Exercise[] = [
     sanskritName: 'Utthita Parsvakonasana',
     bodyAreas: ['Legs', 'Hips', 'Shoulders'],
     position: 'standing',
+    exitCue: 'Rise slowly.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
@@ -142,12 +146,13 @@ export const WARRIOR_POSES: Exercise[] = [
     sanskritName: 'Utthita Trikonasana',
     bodyAreas: ['Hamstrings', 'Hips', 'Back'],
     position: 'standing',
+    exitCue: 'Rise slowly.',
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Feet wide, legs straight, left toes out. Tip to the left, hand on your shin, and reach your right arm up.',
+      'Feet wide, legs straight, left toes out. Slide your left hand down to your shin and reach your right arm up.',
     gentleInstruction:
-      'Feet wide, left toes out, knee soft. Tip a little to the left, hand on your thigh, right hand on your hip.',
+      'Feet wide, left toes out, knee soft. Right hand on your hip, slide your left hand down your thigh.',
     howTo: [
       'Step your feet wide, turn one foot out and keep both legs straight.',
       'Tip sideways over that leg and rest your hand on the shin.',
