@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { setISODay } from 'date-fns/setISODay';
 
 /** A calendar day as yyyy-MM-dd, with no time zone. String order is chronological order. */
 export type LocalDate = string;
@@ -52,4 +53,8 @@ export function listWeekDates(date: LocalDate): LocalDate[] {
 /** `pattern` is a date-fns format pattern. */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
   return format(parseISO(date), pattern);
+}
+
+export function formatIsoWeekday(weekday: number, pattern: string): string {
+  return format(setISODay(0, weekday), pattern);
 }
