@@ -8,8 +8,8 @@ export type Section = {
   durationSec: number;
 };
 
-export function sumDurationSec(steps: Step[]): number {
-  return steps.reduce((totalSec, step) => totalSec + step.durationSec, 0);
+export function sumDurationSec(items: { durationSec: number }[]): number {
+  return items.reduce((totalSec, item) => totalSec + item.durationSec, 0);
 }
 
 /**
