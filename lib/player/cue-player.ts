@@ -1,0 +1,39 @@
+import type { SoundPlayer, Speaker } from '@/lib/player/audio-services';
+import type { Cue } from '@/lib/player/cues';
+import type { Settings } from '@/lib/settings/schema';
+
+export type CuePlayer = {
+  playCue(cue: Cue, isMuted: boolean): void;
+  isSpeakingInstruction(): boolean;
+};
+
+/** Turns cues into speech and sounds, following the user's settings. */
+export function createCuePlayer(
+  speaker: Speaker,
+  soundPlayer: SoundPlayer,
+  settings: Settings,
+): CuePlayer {
+  let lastSpokenType: Cue['type'] | null = null;
+
+  function isSpeakingInstruction(): boolean {
+    return lastSpokenType === 'instruction' && speaker.isSpeaking();
+  }
+
+  function playCue(cue: Cue, isMuted: boolean): void {
+    if (cue.type === 'silence') {
+      speaker.stop();
+      return;
+    }
+    if (cue.type === 'countdown' && settings.beeps) soundPlayer.play('beep');
+    if (cue.type === 'closing') soundPlayer.play('chime');
+
+    if (isMuted) return;
+    if (cue.type === 'countdown' && !settings.spokenCountdown) return;
+    if (cue.type === 'phase' && isSpeakingInstruction()) return;
+    speaker.stop();
+    speaker.speak(cue.text, settings.speechRate);
+    lastSpokenType = cue.type;
+  }
+
+  return { playCue, isSpeakingInstruction };
+}
