@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { usePlayback, usePlayer } from '@/hooks/use-player';
+import { getCurrentStep } from '@/lib/player/selectors';
+import { getStepUtterance } from '@/lib/program/speech';
+import type { Step } from '@/lib/program/types';
+
+/** Announces each step to screen readers, unless the coach is saying the same words. */
+export function useStepAnnouncement(): void {
+  const step = usePlayback(getCurrentStep);
+  const isCoachSilent = usePlayer((state) => state.isMuted || !state.isSpeechAvailable);
+  const announceStep = useEffectEvent((startedStep: Step) => {
+    if (isCoachSilent) AccessibilityInfo.announceForAccessibility(getStepUtterance(startedStep));
+  });
+  useEffect(() => announceStep(step), [step]);
+}

@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+import { useSettings } from '@/hooks/use-runtime';
+import {
+  formatWeightAmount,
+  type WeightFormInput,
+  type WeightFormOutput,
+  weightFormSchema,
+} from '@/lib/settings/weight';
+
+export type WeightControl = Control<WeightFormInput, unknown, WeightFormOutput>;
+
+type WeightForm = { control: WeightControl; saveWeight: () => void };
+
+/** `saveWeight` calls `onSaved` unless the form is invalid. */
+export function useWeightForm(onSaved: () => void): WeightForm {
+  const { settings, updateSettings } = useSettings();
+  const { weightKg, units } = settings;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(weightFormSchema),
+    values: { weight: weightKg === null ? '' : formatWeightAmount(weightKg, units), units },
+  });
+  const submitForm = handleSubmit((values) => {
+    updateSettings(values);
+    onSaved();
+  });
+  // The field shows a rounded weight, so saving it unedited would change the stored one.
+  return { control, saveWeight: formState.isDirty ? () => void submitForm() : onSaved };
+}
