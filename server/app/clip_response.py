@@ -10,13 +10,14 @@ from app.clip_files import FileSignature, read_signature
 class ClipResponse(FileResponse):
     """A FileResponse that explains Range errors and aborts if the file changes in transit."""
 
-    media_type = "video/mp4"
+    # Each read is a thread pool round trip; this size covers a typical clip in one read.
+    chunk_size = 256 * 1024
 
     def __init__(self, signature: FileSignature, headers: dict[str, str]) -> None:
         super().__init__(
             signature.path,
             headers=headers,
-            media_type=self.media_type,
+            media_type="video/mp4",
             stat_result=signature.path.stat(),
         )
         self._signature = signature
@@ -34,7 +35,7 @@ class ClipResponse(FileResponse):
     def _raise_for_range_error(self, status_code: int) -> None:
         """Replace FileResponse's plain-text 400 and empty 416 with the API's JSON errors."""
         if status_code == status.HTTP_400_BAD_REQUEST:
-            raise HTTPException(status_code, "Range is malformed; expected bytes=<first>-<last>.")
+            raise HTTPException(status_code, "Range must be bytes=first-last, with first <= last.")
         if status_code == status.HTTP_416_RANGE_NOT_SATISFIABLE:
             size_bytes = self._signature.size_bytes
             raise HTTPException(

@@ -10,6 +10,10 @@ from app.schemas import ErrorResponse, Manifest, ManifestAsset
 # Devices always revalidate; a shared cache (nginx, a CDN) may reuse a clip for 60 seconds.
 CLIP_CACHE_CONTROL = "public, max-age=0, s-maxage=60"
 BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
+RANGE_HEADER_DESCRIPTIONS = {
+    "range": "The bytes to return, such as `bytes=1000-`.",
+    "if-range": "An ETag. If it is not the clip's, Range is ignored.",
+}
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -50,8 +54,8 @@ async def get_manifest(media_store: MediaStoreDependency, response: Response) ->
     # FileResponse reads these two headers from the request itself.
     openapi_extra={
         "parameters": [
-            {"name": "range", "in": "header", "schema": {"type": "string"}},
-            {"name": "if-range", "in": "header", "schema": {"type": "string"}},
+            {"name": name, "in": "header", "description": description, "schema": {"type": "string"}}
+            for name, description in RANGE_HEADER_DESCRIPTIONS.items()
         ]
     },
 )
