@@ -1,44 +1,44 @@
 import { parseArgs } from 'node:util';
-import { writeSheet } from './commands/sheet.ts';
-import { loadBody } from './figure/body.ts';
-import { createFigure } from './figure/figure.ts';
-import { createClips } from './motion/clips.ts';
+import { checkExercises } from './commands/check.ts';
+import { writeContactSheet } from './commands/contact-sheet.ts';
+import { inspectExercises } from './commands/inspect.ts';
+import { renderExercises } from './commands/render.ts';
+import { writeSheets } from './commands/sheet.ts';
+import { verifyPack } from './commands/verify.ts';
 import { EXERCISES } from './poses/registry.ts';
-import { createValidator } from './validation/validation.ts';
 
-const USAGE = 'Usage: cli.ts <check|inspect|sheet> [exercise id...] [--time seconds,...]';
+const USAGE = `Usage:
+  check [id...]
+  inspect [id...] [--time seconds,...]
+  sheet [id...] [--time seconds,...]
+  render [id...] [--force]
+  verify
+  contact-sheet`;
 
-const { values, positionals } = parseArgs({
+function exitWithUsage(message: string): never {
+  console.error(`${message}\n\n${USAGE}`);
+  process.exit(2);
+}
+
+const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { time: { type: 'string' } },
+  options: { time: { type: 'string' }, force: { type: 'boolean', default: false } },
 });
 const [command, ...selectedIds] = positionals;
-const times = values.time?.split(',').map(Number);
-if (times?.some((time) => !(time >= 0)))
-  throw new Error(`--time must list non-negative numbers, received "${values.time}"`);
-const ids = selectedIds.length > 0 ? selectedIds : Object.keys(EXERCISES);
-for (const id of ids) if (!EXERCISES[id]) throw new Error(`Unknown exercise id "${id}"`);
 
-if (command === 'check') {
-  const { validateClip } = createValidator(loadBody());
-  for (const id of ids) {
-    const violations = createClips(EXERCISES[id]).flatMap((clip) =>
-      validateClip(clip).map((message) => `${clip.kind}: ${message}`),
-    );
-    console.log([`${id}: ${violations.length > 0 ? 'FAIL' : 'ok'}`, ...violations].join('\n  '));
-    if (violations.length > 0) process.exitCode = 1;
-  }
-} else if (command === 'inspect') {
-  const { describeFrame } = createValidator(loadBody());
-  for (const id of ids) {
-    const [clip] = createClips(EXERCISES[id]);
-    for (const time of times ?? [clip.peakTime])
-      console.log(`${id} ${clip.kind} ${time} s\n${describeFrame(clip, time)}`);
-  }
-} else if (command === 'sheet') {
-  const figure = createFigure(loadBody());
-  for (const id of ids) await writeSheet(figure, id, EXERCISES[id], times);
-} else {
-  console.error(USAGE);
-  process.exitCode = 2;
+const unknownId = selectedIds.find((id) => !Object.hasOwn(EXERCISES, id));
+if (unknownId !== undefined) exitWithUsage(`Unknown exercise id "${unknownId}"`);
+const ids = selectedIds.length > 0 ? selectedIds : Object.keys(EXERCISES);
+
+const times = options.time?.split(',').map(Number);
+if (times?.some((time) => !Number.isFinite(time) || time < 0)) {
+  exitWithUsage(`--time must list non-negative numbers, received "${options.time}"`);
 }
+
+if (command === 'check') checkExercises(ids);
+else if (command === 'inspect') inspectExercises(ids, times);
+else if (command === 'sheet') await writeSheets(ids, times);
+else if (command === 'render') await renderExercises(ids, options.force);
+else if (command === 'verify') verifyPack();
+else if (command === 'contact-sheet') await writeContactSheet();
+else exitWithUsage(`Unknown command "${command}"`);

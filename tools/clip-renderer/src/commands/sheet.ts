@@ -1,14 +1,17 @@
-/** Writes one review image per exercise. */
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Figure } from '../figure/figure.ts';
+import { loadBody } from '../figure/body.ts';
+import { type Figure, createFigure } from '../figure/figure.ts';
 import { type Clip, createClips } from '../motion/clips.ts';
 import type { CameraAngles, Exercise } from '../motion/exercise-format.ts';
 import { sumDurations } from '../motion/timeline.ts';
+import { writeAtomically } from '../pack/atomic-write.ts';
 import { type Tile, composeGrid, createImage } from '../pack/images.ts';
+import { OUTPUT_DIRECTORY } from '../pack/paths.ts';
+import { EXERCISES } from '../poses/registry.ts';
 import { createClipRenderer } from '../rendering/clip-renderer.ts';
 
-const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../output');
+const COLUMN_COUNT = 3;
+const TILE_WIDTH = 640;
 
 function renderTiles(figure: Figure, clip: Clip, times: number[]): Tile[] {
   const renderFrame = createClipRenderer(figure, clip);
@@ -24,12 +27,7 @@ function listDefaultTimes(clip: Clip): number[] {
 }
 
 /** Shows the entry or flow at `times`, then the peak as shipped and from two other camera angles. */
-export async function writeSheet(
-  figure: Figure,
-  id: string,
-  exercise: Exercise,
-  times?: number[],
-): Promise<void> {
+function renderSheetTiles(figure: Figure, exercise: Exercise, times?: number[]): Tile[] {
   const [movingClip, peakClip = movingClip] = createClips(exercise);
   const isFrontView = exercise.view === 'front';
   const cameras: CameraAngles[] = [
@@ -37,7 +35,7 @@ export async function writeSheet(
     { azimuth: isFrontView ? 85 : 5, elevation: 6 },
     { azimuth: isFrontView ? -140 : -55, elevation: 35 },
   ];
-  const tiles = [
+  return [
     ...renderTiles(figure, movingClip, times ?? listDefaultTimes(movingClip)),
     ...cameras.flatMap((camera) =>
       renderTiles(figure, { ...peakClip, stage: { ...peakClip.stage, camera } }, [
@@ -45,8 +43,16 @@ export async function writeSheet(
       ]),
     ),
   ];
-  const path = join(OUTPUT_DIRECTORY, `${id}.png`);
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await (await composeGrid(tiles, 3, 640)).toFile(path);
-  console.log(path);
+}
+
+/** Writes one review image per exercise. */
+export async function writeSheets(ids: string[], times?: number[]): Promise<void> {
+  const figure = createFigure(loadBody());
+  for (const id of ids) {
+    const tiles = renderSheetTiles(figure, EXERCISES[id], times);
+    const grid = await composeGrid(tiles, COLUMN_COUNT, TILE_WIDTH);
+    const sheetPath = join(OUTPUT_DIRECTORY, `${id}.png`);
+    await writeAtomically(sheetPath, (path) => grid.toFile(path));
+    console.log(sheetPath);
+  }
 }

@@ -87,13 +87,13 @@ export function isSided(exercise: Exercise): boolean {
 /** Returns `[entry, hold]` or `[flow]`. The last clip provides the poster. */
 export function createClips(exercise: Exercise): Clip[] {
   if (exercise.motion === 'hold') return [createEntryClip(exercise), createHoldClip(exercise)];
-  const { keyframes, posterTime } = exercise;
+  const { keyframes, posterTime, arcAmplitude = 0 } = exercise;
   return [
     {
       kind: 'flow',
       stage: createStage(exercise),
       keyframes,
-      arcAmplitude: 0,
+      arcAmplitude,
       peakTime: posterTime,
     },
   ];
@@ -105,4 +105,34 @@ export function sampleClip(clip: Clip, time: number): ClipSample {
     blend: sampleKeyframes(clip.keyframes, time),
     azimuthOffset: clip.arcAmplitude * Math.sin(phase),
   };
+}
+
+/** Returns a string that is equal for samples that give the same image. */
+function createSampleKey({ blend, azimuthOffset }: ClipSample, poses: Pose[]): string {
+  const weights = poses.map(() => 0);
+  weights[poses.indexOf(blend.start)] += 1 - blend.fraction;
+  weights[poses.indexOf(blend.end)] += blend.fraction;
+  return [...weights, azimuthOffset].map((value) => Math.round(value * 1e5)).join();
+}
+
+/**
+ * Returns, for each frame of the loop, the earliest time that shows the same image. Pauses and
+ * return movements therefore repeat earlier times.
+ */
+export function listFrameTimes(clip: Clip, frameRate: number): number[] {
+  const poses = clip.keyframes.map(({ pose }) => pose);
+  const timesByKey = new Map<string, number>();
+  return Array.from(
+    { length: Math.round(sumDurations(clip.keyframes) * frameRate) },
+    (_, index) => {
+      const key = createSampleKey(sampleClip(clip, index / frameRate), poses);
+      const time = timesByKey.get(key) ?? index / frameRate;
+      timesByKey.set(key, time);
+      return time;
+    },
+  );
+}
+
+export function listDistinctTimes(clip: Clip, frameRate: number): number[] {
+  return [...new Set(listFrameTimes(clip, frameRate))];
 }

@@ -40,6 +40,8 @@ export type FlowExercise = Staging & {
   /** One cycle; the last keyframe's transition ends at the first pose. */
   keyframes: Keyframe[];
   posterTime: number;
+  /** Degrees by which the camera arcs to each side in one cycle. Default 0. */
+  arcAmplitude?: number;
 };
 
 export type Exercise = HoldExercise | FlowExercise;

@@ -14,6 +14,8 @@ export type Direction = keyof typeof DIRECTIONS | Triple;
 /** Positive `pitch` bends forward, positive `roll` leans left and positive `yaw` turns left. */
 export type Rotation = { pitch?: number; roll?: number; yaw?: number };
 
+export const ROTATION_AXES = ['pitch', 'roll', 'yaw'] as const;
+
 export type Limb = {
   /** World position of the wrist or ankle. `[x, z]` plants the hand or foot on the mat. */
   target?: [number, number] | Triple;

@@ -1,7 +1,7 @@
 /** Converts a blend of two poses into bone transforms. */
-import { MathUtils, Matrix4, Quaternion, Vector4 } from 'three';
+import { MathUtils, Matrix4, type Quaternion, Vector4 } from 'three';
 import { createLimbSolver, type Constraint, type LimbMetrics } from './limb.ts';
-import { LIMB_NAMES, type Pose } from './pose-format.ts';
+import { LIMB_NAMES, type Pose, ROTATION_AXES } from './pose-format.ts';
 import { type PoseBlend, interpolateValue } from './timeline.ts';
 import { type Skeleton, X_AXIS, Y_AXIS, Z_AXIS, createRotation } from '../figure/skeleton.ts';
 
@@ -37,9 +37,7 @@ function interpolateAngles(
   blend: PoseBlend,
   segment: 'pelvis' | 'lumbar' | 'thoracic' | 'neck',
 ): number[] {
-  return (['pitch', 'roll', 'yaw'] as const).map((axis) =>
-    interpolateValue(blend, (pose) => pose[segment]?.[axis]),
-  );
+  return ROTATION_AXES.map((axis) => interpolateValue(blend, (pose) => pose[segment]?.[axis]));
 }
 
 const computeDot = (first: number[], second: number[]): number =>
@@ -50,16 +48,11 @@ export function createPoseSolver(skeleton: Skeleton): (blend: PoseBlend) => Limb
 
   /** `correction` is the pelvis translation (xyz) and additional pelvis pitch (w). */
   function applyPose(blend: PoseBlend, correction: Vector4): Solution {
-    const { start, end, fraction } = blend;
     const [pitch, roll, yaw] = interpolateAngles(blend, 'pelvis');
     const rotation = createSpineRotation([pitch + correction.w, roll, yaw]);
     const position = [0, 1, 2].map((axis) =>
       interpolateValue(blend, (pose) => pose.position[axis]),
     );
-    const shoulders = [
-      interpolateValue(blend, (pose) => pose.shoulders?.elevation),
-      interpolateValue(blend, (pose) => pose.shoulders?.protraction),
-    ];
     const root = skeleton.getBone('root');
     const hipOffset = root
       .getRestOffset(skeleton.getBone('upperleg01.L'))
@@ -77,9 +70,7 @@ export function createPoseSolver(skeleton: Skeleton): (blend: PoseBlend) => Limb
         skeleton.getBone(name).appendRotation(createSpineRotation(angles));
       }
     }
-    const results = LIMB_NAMES.map((name, index) =>
-      limbSolvers[index](start[name], end[name], fraction, shoulders),
-    );
+    const results = limbSolvers.map((solveLimb) => solveLimb(blend));
     return {
       metrics: results.map((result) => result.metrics),
       constraints: results.flatMap((result) => result.constraints),

@@ -1,5 +1,5 @@
 /** Camera placement and projection. */
-import { Box3, MathUtils, Matrix4, PerspectiveCamera, Vector3 } from 'three';
+import { Box3, MathUtils, PerspectiveCamera, Vector3 } from 'three';
 import { Y_AXIS, createRotation } from '../figure/skeleton.ts';
 import type { CameraAngles } from '../motion/exercise-format.ts';
 
@@ -58,7 +58,7 @@ export function projectToSamples(
   positions: Float32Array,
   scale: number,
 ): Float32Array {
-  const view: Matrix4 = camera.matrixWorldInverse;
+  const view = camera.matrixWorldInverse;
   const projected = new Float32Array(positions.length);
   const point = new Vector3();
   for (let offset = 0; offset < positions.length; offset += 3) {

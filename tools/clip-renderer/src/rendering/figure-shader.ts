@@ -1,57 +1,105 @@
 /** Matte shading of the figure in linear colour. */
-import { type Color, MathUtils, Vector3 } from 'three';
-import type { Figure } from '../figure/figure.ts';
-import { PALETTE } from './palette.ts';
+import { type Color, MathUtils, type PerspectiveCamera, Vector3 } from 'three';
+import { computeBodyAlbedo, computeEyeAlbedo, computeMask } from './albedo.ts';
+import type { Figure, Surface } from '../figure/figure.ts';
+import { Z_AXIS } from '../figure/skeleton.ts';
 
 const { lerp, smoothstep } = MathUtils;
-const HALF_VECTOR = new Vector3(0.3, 0.4, 0.87).normalize();
+/** Half vectors in camera space. */
+const SHEEN_DIRECTION = new Vector3(0.3, 0.4, 0.87).normalize();
+const CATCHLIGHT_DIRECTION = new Vector3(0.15, 0.12, 1).normalize();
 
-export type Fragment = {
-  position: Vector3;
-  normal: Vector3;
-  viewNormal: Vector3;
-  rest: Vector3;
-  fields: Vector3;
-  light: Vector3;
-};
+export class FigureShader {
+  private readonly figure: Figure;
+  private readonly surface: Surface;
+  private readonly projected: Float32Array;
+  private readonly viewDirection: Vector3;
+  private readonly sheenDirection: Vector3;
+  private readonly catchlightDirection: Vector3;
+  /** Coordinate offsets and barycentric weights of the current triangle's corners. */
+  private readonly corners = new Int32Array(3);
+  private readonly weights = new Float64Array(3);
+  private readonly normal = new Vector3();
+  private readonly rest = new Vector3();
+  private readonly fields = new Vector3();
 
-const computeMask = (field: number): number => smoothstep(field, -0.17, 0.17);
-const computeLine = (offset: number, width: number): number =>
-  1 - smoothstep(Math.abs(offset), width * 0.4, width);
-
-export function shadeFigure(
-  { eye, mouth }: Figure,
-  { position, normal, viewNormal, rest, fields, light }: Fragment,
-  output: Color,
-): void {
-  const top = computeMask(fields.x);
-  const leggings = computeMask(fields.y);
-  const hair = computeMask(fields.z);
-  const skin = (1 - top) * (1 - leggings) * (1 - hair);
-  output.copy(PALETTE.skin);
-  const x = Math.abs(rest.x) - eye.x;
-  const y = rest.y - eye.y;
-  if (rest.z > eye.z - 1 && y > -12) {
-    const brow =
-      computeLine(y - 1.9 + 0.085 * (x - 0.2) ** 2, 0.33 - 0.05 * x) *
-      computeLine(x - 0.3, 2.7) *
-      0.8;
-    const lash = computeLine(y + 0.5 - 0.16 * x * x, 0.24) * computeLine(x - 0.1, 1.9);
-    const lips =
-      1 - smoothstep(Math.hypot(rest.x / 2.5, (rest.y - mouth.y + 0.15) / 1.05), 0.7, 1.1);
-    output
-      .lerp(PALETTE.lips, lips * 0.85)
-      .lerp(PALETTE.hair, Math.min(1, Math.max(brow, lash) * 1.15));
+  constructor(
+    figure: Figure,
+    surface: Surface,
+    projected: Float32Array,
+    camera: PerspectiveCamera,
+  ) {
+    this.figure = figure;
+    this.surface = surface;
+    this.projected = projected;
+    this.viewDirection = Z_AXIS.clone().applyQuaternion(camera.quaternion);
+    this.sheenDirection = SHEEN_DIRECTION.clone().applyQuaternion(camera.quaternion);
+    this.catchlightDirection = CATCHLIGHT_DIRECTION.clone().applyQuaternion(camera.quaternion);
   }
-  output.lerp(PALETTE.leggings, leggings).multiplyScalar(1 - 0.3 * computeLine(fields.x, 0.4));
-  output.lerp(PALETTE.top, top).multiplyScalar(1 - 0.24 * top * computeMask(1.1 - fields.x));
-  output.lerp(PALETTE.hair, hair);
-  const ambient = Math.min(light.x, 1) * (1 - 0.35 * (1 - normal.y) * Math.exp(-position.y / 14));
-  const sky = ambient * (0.37 + 0.1 * normal.y);
-  const key = 0.54 * light.y;
-  const rim = (1 - Math.max(viewNormal.z, 0)) ** 3 * ambient * (1 - 0.6 * hair);
-  const sheen = Math.max(viewNormal.dot(HALF_VECTOR), 0) ** 9 * light.y;
-  output.r = output.r * (lerp(0.17, 0.24, skin) + 0.94 * sky + key) + 0.09 * rim + 0.026 * sheen;
-  output.g = output.g * (lerp(0.17, 0.15, skin) + 0.98 * sky + key) + 0.11 * rim + 0.031 * sheen;
-  output.b = output.b * (lerp(0.17, 0.12, skin) + 1.06 * sky + key) + 0.15 * rim + 0.042 * sheen;
+
+  /** Writes the colour of sample (`x`, `y`), which the triangle at `triangleOffset` covers. */
+  shadeSample(triangleOffset: number, x: number, y: number, output: Color): void {
+    const { figure, normal, rest, fields } = this;
+    this.selectTriangle(triangleOffset, x, y);
+    this.interpolateVector(this.surface.normals, normal);
+    this.interpolateVector(figure.restPositions, rest);
+    if (triangleOffset >= figure.eyeTriangleOffset) {
+      computeEyeAlbedo(figure.landmarks, rest, output);
+      const catchlight = smoothstep(normal.normalize().dot(this.catchlightDirection), 0.993, 0.998);
+      output.multiplyScalar(0.7 + 0.2 * normal.y).addScalar(0.6 * catchlight);
+      return;
+    }
+    this.interpolateVector(figure.fields, fields);
+    computeBodyAlbedo(figure.landmarks, rest, fields, output);
+    this.applyLight(output);
+  }
+
+  private applyLight(color: Color): void {
+    const { surface, normal, fields } = this;
+    const skin = 1 - computeMask(Math.max(fields.x, fields.y, fields.z));
+    const height = this.interpolateComponent(surface.positions, 1);
+    const floorVisibility = 1 - 0.35 * (1 - normal.y) * Math.exp(-height / 14);
+    const ambient = Math.min(this.interpolateComponent(surface.light, 0), 1) * floorVisibility;
+    const sky = ambient * (0.37 + 0.1 * normal.y);
+    const key = 0.52 * this.interpolateComponent(surface.light, 1);
+    const grazing = 1 - Math.max(normal.dot(this.viewDirection), 0);
+    const rim = grazing * grazing * grazing * ambient * (1 - 0.6 * computeMask(fields.z));
+    const highlight = smoothstep(normal.dot(this.sheenDirection), 0.6, 1.15);
+    const sheen = highlight * highlight * key;
+    // The constant term is bounce light, which is warmer on skin.
+    color.r = color.r * (lerp(0.17, 0.25, skin) + 0.94 * sky + key) + 0.09 * rim + 0.06 * sheen;
+    color.g = color.g * (lerp(0.17, 0.16, skin) + 0.98 * sky + key) + 0.11 * rim + 0.07 * sheen;
+    color.b = color.b * (lerp(0.17, 0.13, skin) + 1.06 * sky + key) + 0.15 * rim + 0.09 * sheen;
+  }
+
+  private selectTriangle(triangleOffset: number, x: number, y: number): void {
+    const { corners, weights, projected } = this;
+    for (let corner = 0; corner < 3; corner++)
+      corners[corner] = this.figure.triangles[triangleOffset + corner] * 3;
+    const ax = projected[corners[0]];
+    const ay = projected[corners[0] + 1];
+    const abX = projected[corners[1]] - ax;
+    const abY = projected[corners[1] + 1] - ay;
+    const acX = projected[corners[2]] - ax;
+    const acY = projected[corners[2] + 1] - ay;
+    const area = abX * acY - abY * acX;
+    weights[1] = ((x - ax) * acY - (y - ay) * acX) / area;
+    weights[2] = (abX * (y - ay) - abY * (x - ax)) / area;
+    weights[0] = 1 - weights[1] - weights[2];
+  }
+
+  private interpolateComponent(values: Float32Array, component: number): number {
+    const { corners, weights } = this;
+    return (
+      weights[0] * values[corners[0] + component] +
+      weights[1] * values[corners[1] + component] +
+      weights[2] * values[corners[2] + component]
+    );
+  }
+
+  private interpolateVector(values: Float32Array, output: Vector3): void {
+    output.x = this.interpolateComponent(values, 0);
+    output.y = this.interpolateComponent(values, 1);
+    output.z = this.interpolateComponent(values, 2);
+  }
 }

@@ -8,6 +8,9 @@ export type RasterTarget = {
   depths: Float32Array;
   /** Offset into the index array of the nearest triangle; valid for covered samples only. */
   triangleOffsets: Uint32Array;
+  /** Per row, the first covered column and the column after the last; other samples are empty. */
+  rowStarts: Int32Array;
+  rowEnds: Int32Array;
 };
 
 export function createRasterTarget(width: number, height: number): RasterTarget {
@@ -16,7 +19,16 @@ export function createRasterTarget(width: number, height: number): RasterTarget 
     height,
     depths: new Float32Array(width * height),
     triangleOffsets: new Uint32Array(width * height),
+    rowStarts: new Int32Array(height),
+    rowEnds: new Int32Array(height).fill(width),
   };
+}
+
+function clearTarget({ width, height, depths, rowStarts, rowEnds }: RasterTarget): void {
+  for (let row = 0; row < height; row++)
+    depths.fill(EMPTY_DEPTH, row * width + rowStarts[row], row * width + rowEnds[row]);
+  rowStarts.fill(width);
+  rowEnds.fill(0);
 }
 
 /** `projected` holds `[column, row, depth]` per vertex. Triangles with a negative signed area are culled. */
@@ -25,8 +37,8 @@ export function rasterizeTriangles(
   projected: Float32Array,
   triangles: Uint32Array,
 ): void {
-  const { width, height, depths, triangleOffsets } = target;
-  depths.fill(EMPTY_DEPTH);
+  const { width, height, depths, triangleOffsets, rowStarts, rowEnds } = target;
+  clearTarget(target);
   for (let offset = 0; offset < triangles.length; offset += 3) {
     const a = triangles[offset] * 3;
     const b = triangles[offset + 1] * 3;
@@ -39,15 +51,24 @@ export function rasterizeTriangles(
     const acY = projected[c + 1] - ay;
     const area = abX * acY - abY * acX;
     if (area <= 0) continue;
-    const minX = Math.max(0, Math.ceil(ax + Math.min(0, abX, acX))) | 0;
-    const maxX = Math.min(width - 1, Math.floor(ax + Math.max(0, abX, acX))) | 0;
+    // Bounds are computed on integers, for which Math.min and Math.max compile without NaN checks.
+    const columnA = Math.ceil(ax) | 0;
+    const columnB = Math.ceil(projected[b]) | 0;
+    const columnC = Math.ceil(projected[c]) | 0;
+    const minX = Math.max(0, Math.min(columnA, columnB, columnC));
+    const maxX = Math.min(width, Math.max(columnA, columnB, columnC)) - 1;
     if (minX > maxX) continue;
-    const minY = Math.max(0, Math.ceil(ay + Math.min(0, abY, acY))) | 0;
-    const maxY = Math.min(height - 1, Math.floor(ay + Math.max(0, abY, acY))) | 0;
+    const rowA = Math.ceil(ay) | 0;
+    const rowB = Math.ceil(projected[b + 1]) | 0;
+    const rowC = Math.ceil(projected[c + 1]) | 0;
+    const minY = Math.max(0, Math.min(rowA, rowB, rowC));
+    const maxY = Math.min(height, Math.max(rowA, rowB, rowC)) - 1;
     const depthA = projected[a + 2];
     const slopeB = (projected[b + 2] - depthA) / area;
     const slopeC = (projected[c + 2] - depthA) / area;
     for (let y = minY; y <= maxY; y++) {
+      if (minX < rowStarts[y]) rowStarts[y] = minX;
+      if (maxX >= rowEnds[y]) rowEnds[y] = maxX + 1;
       for (let x = minX; x <= maxX; x++) {
         const weightB = (x - ax) * acY - (y - ay) * acX;
         const weightC = abX * (y - ay) - abY * (x - ax);

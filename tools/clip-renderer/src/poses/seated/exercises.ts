@@ -1,39 +1,25 @@
+import { BOAT, BUTTERFLY } from './bent-knees.ts';
+import { BELLY_BREATHING, BOX_BREATHING, EQUAL_BREATHING, LONG_EXHALE } from './breathing.ts';
+import { EASY_SEAT } from './cross-legged.ts';
+import { HEAD_TO_KNEE, SEATED_FORWARD_FOLD, STAFF } from './long-sitting.ts';
+import { NECK_RELEASE, SHOULDER_ROLLS, WRIST_RELEASE } from './mobility.ts';
+import { SEATED_SIDE_BEND, SEATED_TWIST } from './spine-stretches.ts';
 import type { Exercise } from '../../motion/exercise-format.ts';
-import { type Pose, createArms } from '../../motion/pose-format.ts';
-
-const seated: Pose = {
-  position: [0, 7, -14],
-  pelvis: { pitch: -6 },
-  lumbar: { pitch: 8 },
-  neck: {},
-  ...createArms({
-    target: [27, 25, 13],
-    pole: [0.25, -0.5, -1],
-    direction: [0.15, -0.08, 1],
-    normal: 'down',
-    curl: 22,
-  }),
-  leftLeg: {
-    target: [-9, 22.5],
-    pole: [1, 0.3, 0.5],
-    direction: [-1, -0.1, 0.35],
-    normal: [-0.2, 0.2, -1],
-  },
-  rightLeg: {
-    target: [8, 8],
-    pole: [-1, 0.3, 0.6],
-    direction: [1, -0.1, 0.3],
-    normal: [0.2, 0.2, -1],
-  },
-  contacts: ['pelvis'],
-};
 
 export const SEATED_EXERCISES: Record<string, Exercise> = {
-  easy_seat: {
-    motion: 'hold',
-    view: 'front',
-    matLength: 118,
-    entry: [{ pose: seated, duration: 2.5 }],
-    pose: { ...seated, eyes: 'closed' },
-  },
+  easy_seat: EASY_SEAT,
+  neck_release: NECK_RELEASE,
+  shoulder_rolls: SHOULDER_ROLLS,
+  wrist_release: WRIST_RELEASE,
+  seated_side_bend: SEATED_SIDE_BEND,
+  seated_twist: SEATED_TWIST,
+  staff: STAFF,
+  seated_forward_fold: SEATED_FORWARD_FOLD,
+  head_to_knee: HEAD_TO_KNEE,
+  boat: BOAT,
+  butterfly: BUTTERFLY,
+  belly_breathing: BELLY_BREATHING,
+  equal_breathing: EQUAL_BREATHING,
+  long_exhale: LONG_EXHALE,
+  box_breathing: BOX_BREATHING,
 };
