@@ -46,8 +46,15 @@ export function alterResponse(response: BufferedResponse, fault: Fault | null): 
   }
 }
 
-/** Streams `body` in two halves, and applies the faults that change how it is sent. */
-export function streamBody(body: Uint8Array, fault: Fault | null): ReadableStream<Uint8Array> {
+/** Streams the body in two halves, and applies the faults that change how it is sent. */
+export function streamResponse({ body, ...init }: BufferedResponse, fault: Fault | null): Response {
+  // Under jest-expo, ReadableStream is a polyfill. Node's Response constructor would read it
+  // through queueMicrotask, which fake timers suspend, so the stream is attached directly.
+  const response = new Response(new Uint8Array(body), init);
+  return Object.defineProperty(response, 'body', { value: streamBody(body, fault) });
+}
+
+function streamBody(body: Uint8Array, fault: Fault | null): ReadableStream<Uint8Array> {
   const middleIndex = Math.ceil(body.length / 2);
   const halves = [body.subarray(0, middleIndex), body.subarray(middleIndex)];
   let sentCount = 0;

@@ -4,7 +4,7 @@ import {
   type Fault,
   type FaultKind,
   type FaultOptions,
-  streamBody,
+  streamResponse,
 } from '@/dev/media-server/faults';
 import { type Pack, routeRequest } from '@/dev/media-server/routes';
 import type { ApiConnection } from '@/lib/api/client';
@@ -41,8 +41,7 @@ export function createStandInServer(clips: Record<string, Uint8Array>): StandInS
       if (fault?.kind === 'offline') throw new TypeError('Network request failed');
 
       const response = await routeRequest(pack, key, fault?.kind === 'ignore-range' ? null : range);
-      const { status, headers, body } = alterResponse(response, fault);
-      return new Response(streamBody(body, fault), { status, headers });
+      return streamResponse(alterResponse(response, fault), fault);
     },
 
     setFault(kind, options) {
