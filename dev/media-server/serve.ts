@@ -11,6 +11,7 @@ import { listVideoKeys } from '@/lib/program/media-keys';
 import { bundledProgram } from '@/lib/program/program';
 
 const HOST = '127.0.0.1';
+const DISCONNECT_DELAY_MS = 500;
 
 // The browser preview runs on another port.
 const CORS_HEADERS = {
@@ -64,8 +65,8 @@ async function forwardRequest(
     for await (const chunk of response.body ?? []) outgoing.write(chunk);
     outgoing.end();
   } catch {
-    // "offline" and "drop": close the socket after the bytes already written.
-    incoming.socket.end();
+    // "offline" or "drop". A client discards unread bytes when the socket closes, hence the delay.
+    setTimeout(() => outgoing.destroy(), DISCONNECT_DELAY_MS);
   }
 }
 
