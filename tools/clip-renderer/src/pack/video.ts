@@ -11,7 +11,8 @@ const COLOR_FILTER =
   'scale=out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p';
 const ENCODER_ARGUMENTS = [
   `-y -v error -f rawvideo -pix_fmt rgb24 -s ${FRAME_WIDTH}x${FRAME_HEIGHT} -r ${FRAME_RATE} -i -`,
-  '-an -c:v libx264 -preset slow -crf 24 -profile:v high -level 3.1 -g 300 -threads 1',
+  '-an -c:v libx264 -preset slow -tune animation -crf 26 -bf 8 -g 360',
+  '-profile:v high -level 3.1 -threads 1',
   '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv -movflags +faststart',
 ].flatMap((line) => line.split(' '));
 
