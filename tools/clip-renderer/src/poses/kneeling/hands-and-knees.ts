@@ -22,7 +22,7 @@ export function createHandsAndKnees(kneeZ: number): Pose {
 
 export const HANDS_AND_KNEES = createHandsAndKnees(WRIST_Z - KNEE_TO_WRIST_DISTANCE);
 
-const CAT_COW_BASE: Pose = { ...HANDS_AND_KNEES, ...createArms(createSupportArm(WRIST_Z - 3)) };
+const CAT_COW_BASE: Pose = { ...HANDS_AND_KNEES, ...createArms(createSupportArm(WRIST_Z - 4)) };
 
 const COW: Pose = {
   ...CAT_COW_BASE,
@@ -36,9 +36,9 @@ const COW: Pose = {
 
 const CAT: Pose = {
   ...CAT_COW_BASE,
-  pelvis: { pitch: 32 },
-  lumbar: { pitch: 47 },
-  thoracic: { pitch: 31 },
+  pelvis: { pitch: 28 },
+  lumbar: { pitch: 53 },
+  thoracic: { pitch: 34 },
   neck: { pitch: 28 },
   shoulders: { elevation: 4, protraction: 8 },
 };
