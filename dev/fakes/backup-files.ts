@@ -1,0 +1,23 @@
+import type { BackupFiles, PickedFile } from '@/lib/backup/backup-files';
+
+export type FakeBackupFiles = BackupFiles & {
+  sharedFiles: { fileName: string; text: string }[];
+  /** What the picker returns; null simulates Cancel. */
+  pickedFile: PickedFile | null;
+};
+
+export function createPickedFile(text: string): PickedFile {
+  return { byteCount: new TextEncoder().encode(text).length, readText: async () => text };
+}
+
+export function createFakeBackupFiles(): FakeBackupFiles {
+  const backupFiles: FakeBackupFiles = {
+    sharedFiles: [],
+    pickedFile: null,
+    pickFile: async () => backupFiles.pickedFile,
+    async shareFile(fileName, text) {
+      backupFiles.sharedFiles.push({ fileName, text });
+    },
+  };
+  return backupFiles;
+}
