@@ -4,12 +4,13 @@ import { sumDurationSec } from '@/lib/program/sections';
 import { DAY_COUNT } from '@/lib/program/types';
 import { estimateCalories } from '@/lib/progress/calories';
 import { getNextDayIndex, markDayInProgress } from '@/lib/progress/cycle';
+import { saveProgressDocuments } from '@/lib/progress/cycle-archive';
 import { groupLogsByKey } from '@/lib/progress/logs';
 import { rebuildProgress } from '@/lib/progress/rebuild';
 import type { SessionLog } from '@/lib/progress/schema';
 import { getLongestStreak } from '@/lib/progress/streaks';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/schema';
-import { PROGRESS_KEY, serializeDocument, SETTINGS_KEY } from '@/lib/storage/documents';
+import { type SaveDocument, serializeDocument, SETTINGS_KEY } from '@/lib/storage/documents';
 import { addCalendarDays, type LocalDate } from '@/lib/time/local-date';
 
 export type SampleHistory = {
@@ -60,6 +61,13 @@ export function createStoredValues(history: SampleHistory): Record<string, strin
     bestStreak: getLongestStreak(logs),
     ...history.settings,
   };
-  const documents = [[SETTINGS_KEY, settings], [PROGRESS_KEY, progress], ...groupLogsByKey(logs)];
-  return Object.fromEntries(documents.map(([key, data]) => [key, serializeDocument(data)]));
+
+  const values: Record<string, string> = {};
+  const saveDocument: SaveDocument = (key, data) => {
+    values[key] = serializeDocument(data);
+  };
+  saveDocument(SETTINGS_KEY, settings);
+  saveProgressDocuments(progress, [], saveDocument);
+  for (const [key, monthLogs] of groupLogsByKey(logs)) saveDocument(key, monthLogs);
+  return values;
 }

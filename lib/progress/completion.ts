@@ -1,6 +1,6 @@
 import { DAY_COUNT } from '@/lib/program/types';
 import { calculateMetrics, findNewUnlocks } from '@/lib/progress/achievements';
-import { completeCycle, markDayCompleted } from '@/lib/progress/cycle';
+import { markCycleCompleted, markDayCompleted, startCycle } from '@/lib/progress/cycle';
 import { listUnfinishedVisits, sumLogs } from '@/lib/progress/logs';
 import type { AchievementId, Progress, SessionLog } from '@/lib/progress/schema';
 
@@ -31,7 +31,10 @@ export function applyCompletion(
   const progress = { cycles, days, achievements: [...achievements, ...newUnlocks], latestLog: log };
 
   return {
-    progress: dayIndex === DAY_COUNT ? completeCycle(progress, nextCycleId, endedAt) : progress,
+    progress:
+      dayIndex === DAY_COUNT
+        ? startCycle(markCycleCompleted(progress, endedAt), nextCycleId, endedAt)
+        : progress,
     result: {
       dayIndex,
       activeSec,

@@ -24,15 +24,9 @@ export function getCurrentCycle(cycles: Cycle[]): Cycle {
   return cycles[cycles.length - 1];
 }
 
-/** Stamps the current cycle and starts the next. */
-export function completeCycle(
-  progress: Progress,
-  nextCycleId: string,
-  completedAt: string,
-): Progress {
+export function markCycleCompleted(progress: Progress, completedAt: string): Progress {
   const completedCycle = { ...getCurrentCycle(progress.cycles), completedAt };
-  const cycles = [...progress.cycles.slice(0, -1), completedCycle];
-  return startCycle({ ...progress, cycles }, nextCycleId, completedAt);
+  return { ...progress, cycles: [...progress.cycles.slice(0, -1), completedCycle] };
 }
 
 /** Ignores a completed day, so that a replay changes neither its state nor its position. */

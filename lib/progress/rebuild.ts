@@ -1,9 +1,8 @@
 import { DAY_COUNT } from '@/lib/program/types';
 import { findNewUnlocks } from '@/lib/progress/achievements';
 import {
-  completeCycle,
-  countCompletedDays,
   EMPTY_PROGRESS,
+  markCycleCompleted,
   markDayCompleted,
   startCycle,
 } from '@/lib/progress/cycle';
@@ -24,13 +23,12 @@ export function rebuildProgress(logs: SessionLog[], newCycleId: string, now: str
     }
     if (log.completed) {
       progress = markDayCompleted(progress, log.dayIndex, log.endedAt);
+      if (log.dayIndex === DAY_COUNT) progress = markCycleCompleted(progress, log.endedAt);
       completedDayCount = Math.max(completedDayCount, log.dayIndex);
     }
   }
-  if (progress.cycles.length === 0) progress = startCycle(progress, newCycleId, now);
-  if (countCompletedDays(progress.days) === DAY_COUNT) {
-    progress = completeCycle(progress, newCycleId, now);
-  }
+  const lastCycle = progress.cycles.at(-1);
+  if (!lastCycle || lastCycle.completedAt) progress = startCycle(progress, newCycleId, now);
 
   const { sessionCount, activeSec } = sumLogs(logs);
   const streak = getLongestStreak(logs);

@@ -23,6 +23,8 @@ const cycleSchema = z.object({
   completedAt: timestampSchema.nullable(),
 });
 
+export const cyclesSchema = z.array(cycleSchema);
+
 const dayProgressSchema = z.object({
   cycleId: idSchema,
   dayIndex: dayIndexSchema,
@@ -54,7 +56,7 @@ const achievementUnlockSchema = z.object({
 
 export const progressSchema = z.object({
   /** The last cycle is the current one. */
-  cycles: z.array(cycleSchema).min(1),
+  cycles: cyclesSchema.min(1),
   /** The days of the current cycle. */
   days: z
     .array(dayProgressSchema)

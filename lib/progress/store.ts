@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyCompletion, type CompletionResult } from '@/lib/progress/completion';
 import { getCurrentCycle, markDayInProgress, startCycle } from '@/lib/progress/cycle';
+import { saveProgressDocuments } from '@/lib/progress/cycle-archive';
 import { groupLogsByKey, mergeById } from '@/lib/progress/logs';
 import type { Progress, SessionLog } from '@/lib/progress/schema';
-import { getLogsKey, PROGRESS_KEY, type SaveDocument } from '@/lib/storage/documents';
+import { getLogsKey, type SaveDocument } from '@/lib/storage/documents';
 import type { Clock } from '@/lib/time/clock';
 import { getLocalDateTime } from '@/lib/time/local-date';
 
@@ -44,7 +45,7 @@ export function createProgressStore(dependencies: Dependencies): ProgressStore {
 
   return createStore<ProgressState>((set, get) => {
     function saveProgress(progress: Progress): void {
-      saveDocument(PROGRESS_KEY, progress);
+      saveProgressDocuments(progress, get().progress.cycles, saveDocument);
       set({ progress });
     }
 

@@ -6,6 +6,7 @@ export const SCHEMA_VERSION = 1;
 export const SETTINGS_KEY = 'settings';
 export const MEDIA_KEY = 'media';
 export const PROGRESS_KEY = 'progress';
+export const CYCLES_KEY = 'cycles';
 export const LOGS_KEY_PREFIX = 'logs:';
 export const QUARANTINE_KEY_PREFIX = 'quarantine:';
 

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import { type MediaAsset, mediaAssetsSchema } from '@/lib/media/schema';
+import { addArchivedCycles } from '@/lib/progress/cycle-archive';
 import {
+  cyclesSchema,
   type Progress,
   progressSchema,
   type SessionLog,
@@ -8,6 +10,7 @@ import {
 } from '@/lib/progress/schema';
 import { type Settings, settingsSchema } from '@/lib/settings/schema';
 import {
+  CYCLES_KEY,
   deserializeDocument,
   LOGS_KEY_PREFIX,
   MEDIA_KEY,
@@ -31,7 +34,7 @@ export async function loadStoredData(storage: KeyValueStorage, now: Date): Promi
   const allKeys = await storage.getAllKeys();
   const logsKeys = allKeys.filter((key) => key.startsWith(LOGS_KEY_PREFIX)).sort();
   const values = new Map(
-    await storage.multiGet([SETTINGS_KEY, PROGRESS_KEY, MEDIA_KEY, ...logsKeys]),
+    await storage.multiGet([SETTINGS_KEY, PROGRESS_KEY, CYCLES_KEY, MEDIA_KEY, ...logsKeys]),
   );
   const invalidValues = new Map<string, string>();
 
@@ -47,7 +50,9 @@ export async function loadStoredData(storage: KeyValueStorage, now: Date): Promi
   }
 
   const settings = parseValue(SETTINGS_KEY, settingsSchema);
-  const progress = parseValue(PROGRESS_KEY, progressSchema);
+  const recentProgress = parseValue(PROGRESS_KEY, progressSchema);
+  const archivedCycles = parseValue(CYCLES_KEY, cyclesSchema) ?? [];
+  const progress = recentProgress && addArchivedCycles(recentProgress, archivedCycles);
   const mediaAssets = parseValue(MEDIA_KEY, mediaAssetsSchema) ?? [];
   const logs = logsKeys.flatMap((key) => parseValue(key, sessionLogsSchema) ?? []);
 
