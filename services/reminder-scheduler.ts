@@ -4,6 +4,7 @@ import { excludeToday, toInstant, type Occurrences } from '@/lib/reminders/occur
 import type { ReminderScheduler } from '@/lib/reminders/scheduler';
 import type { Clock } from '@/lib/time/clock';
 import { getLocalDateTime, type LocalDateTime } from '@/lib/time/local-date';
+import { parseTimeOfDay } from '@/lib/time/time-of-day';
 
 const { CALENDAR, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
@@ -16,14 +17,14 @@ const CONTENT = {
 
 type Trigger = Notifications.SchedulableNotificationTriggerInput;
 
-function parseTime(time: string): { hour: number; minute: number } {
-  const [hour, minute] = time.split(':').map(Number);
-  return { hour, minute };
-}
-
 function createWeeklyTrigger(isoWeekday: number, time: string): Trigger {
   // expo-notifications numbers weekdays from Sunday, which is 1.
-  return { type: WEEKLY, channelId: CHANNEL_ID, weekday: (isoWeekday % 7) + 1, ...parseTime(time) };
+  return {
+    type: WEEKLY,
+    channelId: CHANNEL_ID,
+    weekday: (isoWeekday % 7) + 1,
+    ...parseTimeOfDay(time),
+  };
 }
 
 /** Only iOS has the calendar trigger, which follows the phone into another time zone. */
@@ -32,7 +33,7 @@ function createOneShotTrigger({ date, time }: LocalDateTime, timeZone: string): 
     return { type: DATE, channelId: CHANNEL_ID, date: toInstant({ date, time }, timeZone) };
   }
   const [year, month, day] = date.split('-').map(Number);
-  return { type: CALENDAR, year, month, day, ...parseTime(time) };
+  return { type: CALENDAR, year, month, day, ...parseTimeOfDay(time) };
 }
 
 async function createChannel(): Promise<void> {

@@ -25,9 +25,13 @@ export function createReminderStore(dependencies: Dependencies): ReminderStore {
   const { scheduler, settingsStore, hasPractisedToday } = dependencies;
   const { updateSettings } = settingsStore.getState();
   const runSerially = pLimit(1);
+  // Whichever queued update first sees reminders switched on must be the one that asks.
+  let wasJustSwitchedOn = false;
 
   return createStore<ReminderState>((set, get) => {
-    async function applySettings(shouldRequestPermission: boolean): Promise<void> {
+    async function applySettings(): Promise<void> {
+      const shouldRequestPermission = wasJustSwitchedOn;
+      wasJustSwitchedOn = false;
       const { reminderOn, reminderDays, reminderTime } = settingsStore.getState().settings;
       const permission = shouldRequestPermission
         ? await scheduler.requestPermission()
@@ -44,9 +48,9 @@ export function createReminderStore(dependencies: Dependencies): ReminderStore {
       set({ problem: needsPermission && permission !== 'granted' ? 'permission-denied' : null });
     }
 
-    async function queueUpdate(shouldRequestPermission: boolean): Promise<void> {
+    async function reconcileReminders(): Promise<void> {
       try {
-        await runSerially(() => applySettings(shouldRequestPermission));
+        await runSerially(applySettings);
       } catch {
         set({ problem: 'scheduling-failed' });
       }
@@ -56,9 +60,10 @@ export function createReminderStore(dependencies: Dependencies): ReminderStore {
       problem: null,
       changeReminders(changes) {
         updateSettings(changes);
-        return queueUpdate(changes.reminderOn === true);
+        if (changes.reminderOn) wasJustSwitchedOn = true;
+        return reconcileReminders();
       },
-      reconcileReminders: () => queueUpdate(false),
+      reconcileReminders,
     };
   });
 }
