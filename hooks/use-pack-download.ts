@@ -23,13 +23,24 @@ export function usePackDownload(): PackDownload {
   useWakeLock('download', media.status === 'downloading');
 
   useEffect(() => {
-    let wasDownloading = false;
-    const subscription = AppState.addEventListener('change', (appState) => {
+    let wasInterrupted = false;
+    function resumeIfInterrupted(): void {
       const { status, downloadPack } = mediaStore.getState();
-      if (appState === 'active' && wasDownloading && status === 'failed') void downloadPack();
-      if (appState !== 'inactive') wasDownloading = status === 'downloading';
-    });
-    return () => subscription.remove();
+      const isActive = AppState.currentState === 'active';
+      if (status === 'downloading') {
+        wasInterrupted ||= !isActive;
+      } else if (wasInterrupted && isActive) {
+        wasInterrupted = false;
+        if (status === 'failed') void downloadPack();
+      }
+    }
+    // The failure can arrive before or after the app returns.
+    const subscription = AppState.addEventListener('change', resumeIfInterrupted);
+    const unsubscribe = mediaStore.subscribe(resumeIfInterrupted);
+    return () => {
+      subscription.remove();
+      unsubscribe();
+    };
   }, [mediaStore]);
 
   return {

@@ -10,20 +10,29 @@ import {
 
 export type WeightControl = Control<WeightFormInput, unknown, WeightFormOutput>;
 
-type WeightForm = { control: WeightControl; saveWeight: () => void };
+type WeightForm = {
+  control: WeightControl;
+  /** Calls `onSaved` unless the form is invalid. */
+  saveWeight: (onSaved: () => void) => void;
+};
 
-/** `saveWeight` calls `onSaved` unless the form is invalid. */
-export function useWeightForm(onSaved: () => void): WeightForm {
+export function useWeightForm(): WeightForm {
   const { settings, updateSettings } = useSettings();
   const { weightKg, units } = settings;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(weightFormSchema),
     values: { weight: weightKg === null ? '' : formatWeightAmount(weightKg, units), units },
   });
-  const submitForm = handleSubmit((values) => {
-    updateSettings(values);
-    onSaved();
-  });
-  // The field shows a rounded weight, so saving it unedited would change the stored one.
-  return { control, saveWeight: formState.isDirty ? () => void submitForm() : onSaved };
+  const { isDirty } = formState;
+
+  function saveWeight(onSaved: () => void): void {
+    // The field shows a rounded weight, so saving it unedited would change the stored one.
+    if (!isDirty) return onSaved();
+    void handleSubmit((values) => {
+      updateSettings(values);
+      onSaved();
+    })();
+  }
+
+  return { control, saveWeight };
 }

@@ -10,15 +10,19 @@ import { formatMegabytes } from '@/lib/format';
 
 export function SetupScreen(): ReactNode {
   const { media, hasRetryFailed, startDownload, finishSetup } = useSetup();
-  const { control, saveWeight } = useWeightForm(startDownload);
+  const { control, saveWeight } = useWeightForm();
   const { status, failure, receivedBytes, totalBytes } = media;
 
   const failureFooter = failure && (
     <>
       <DownloadFailureNotice failure={failure} />
-      <Button icon="refresh" label="Retry" onPress={saveWeight} />
+      <Button icon="refresh" label="Retry" onPress={() => saveWeight(startDownload)} />
       {hasRetryFailed && (
-        <Button variant="plain" label="Start without videos" onPress={finishSetup} />
+        <Button
+          variant="plain"
+          label="Start without videos"
+          onPress={() => saveWeight(finishSetup)}
+        />
       )}
     </>
   );
@@ -30,7 +34,7 @@ export function SetupScreen(): ReactNode {
       <Button
         icon="cloud-download-outline"
         label={`Download sessions${sizeSuffix}`}
-        onPress={saveWeight}
+        onPress={() => saveWeight(startDownload)}
       />
     );
     return (

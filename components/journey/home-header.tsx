@@ -4,11 +4,15 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { formatCount } from '@/lib/format';
+
+const LARGE_GREETING_MIN_WIDTH = 320;
 
 type Props = { cycleNumber: number; greeting: string; streak: number };
 
 export function HomeHeader({ cycleNumber, greeting, streak }: Props): ReactNode {
+  const greetingVariant = useContentWidth() < LARGE_GREETING_MIN_WIDTH ? 'title' : 'screenTitle';
   const streakLabel = formatCount(streak, 'day');
   return (
     <View style={styles.header}>
@@ -16,7 +20,7 @@ export function HomeHeader({ cycleNumber, greeting, streak }: Props): ReactNode 
         <Text variant="detailLabel" color="foregroundTertiary">
           Cycle {cycleNumber}
         </Text>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.1}>
+        <Text role="heading" variant={greetingVariant} maxFontSizeMultiplier={1.1}>
           {greeting}
         </Text>
       </View>

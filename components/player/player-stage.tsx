@@ -28,7 +28,7 @@ export function PlayerStage(): ReactNode {
       {speechNotice.isVisible && (
         <Notice
           icon="volume-mute-outline"
-          message="This phone has no voice available. Follow the text on screen."
+          message="There is no voice available, so follow the text."
           trailing={
             <IconButton icon="close" label="Dismiss" onPress={speechNotice.dismissNotice} />
           }

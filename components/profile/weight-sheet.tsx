@@ -14,23 +14,24 @@ type Props = { onClose: () => void };
 /** Dismissing the sheet saves, so only Cancel discards what was typed. */
 export function WeightSheet({ onClose }: Props): ReactNode {
   const { units } = useSettings().settings;
-  const { control, saveWeight } = useWeightForm(onClose);
+  const { control, saveWeight } = useWeightForm();
+  const saveAndClose = (): void => saveWeight(onClose);
   return (
     <Sheet
       title="Your weight"
       message="Used only for calories. Leave it empty for an estimate."
-      onDismiss={saveWeight}
+      onDismiss={saveAndClose}
     >
       <WeightField
         control={control}
-        onSubmitEditing={saveWeight}
+        onSubmitEditing={saveAndClose}
         trailing={
           <Text variant="label" color="foregroundTertiary" style={styles.unit}>
             {WEIGHT_UNITS[units].symbol}
           </Text>
         }
       />
-      <Button label="Save" onPress={saveWeight} />
+      <Button label="Save" onPress={saveAndClose} />
       <Button label="Cancel" variant="plain" onPress={onClose} />
     </Sheet>
   );

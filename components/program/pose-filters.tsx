@@ -19,7 +19,7 @@ export function PoseFilters({ filter, onChange }: Props): ReactNode {
       <View style={styles.search}>
         <TextField
           aria-label="Search poses"
-          placeholder="English or Sanskrit name"
+          placeholder="English or Sanskrit"
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

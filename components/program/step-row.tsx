@@ -56,7 +56,7 @@ export function StepRow({ step, tag, onOpenGuide }: Props): ReactNode {
         )
       }
       trailing={
-        <Text variant="label" color="foregroundSecondary" maxFontSizeMultiplier={1.6}>
+        <Text variant="label" color="foregroundSecondary" isConstrained>
           {formatTimer(step.durationSec)}
         </Text>
       }

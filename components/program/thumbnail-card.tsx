@@ -37,7 +37,7 @@ export function ThumbnailCard({
         <Poster posterKey={posterKey} shape="thumbnail" />
         <View style={styles.content}>
           <View style={styles.labels}>
-            <Text variant="label" maxFontSizeMultiplier={1.6}>
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
             {subtitle && (

@@ -27,7 +27,13 @@ export function Button({ label, onPress, variant = 'filled', icon }: Props): Rea
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant]]}>
       {icon && <Icon name={icon} color={color} />}
-      <Text variant="label" color={color} isCentered style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

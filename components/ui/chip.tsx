@@ -31,7 +31,7 @@ export function Chip({ label, tone = 'primary', isLarge, icon, leading }: Props)
       <Text
         variant={isLarge ? 'label' : 'detailLabel'}
         color={content}
-        isConstrained={isLarge}
+        isConstrained
         style={styles.label}
       >
         {label}

@@ -56,7 +56,7 @@ export function Sheet({ title, message, onDismiss, children }: Props): ReactNode
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1, minHeight: SPACING.xl },
+  backdrop: { flexGrow: 1, minHeight: SPACING.xl, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

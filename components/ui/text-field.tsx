@@ -18,7 +18,7 @@ export function TextField({ isInvalid, leading, trailing, ...props }: Props): Re
     <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
       <TextInput
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         placeholderTextColor={colors.foregroundTertiary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,10 +1,13 @@
 import { toast, ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
+
+const TAB_BAR_CLEARANCE = 36;
 
 type Props = { message: string; icon: IconName; width: number | undefined };
 
@@ -35,7 +38,10 @@ export function showToast(message: string, icon: IconName): void {
 }
 
 export function ToastHost(): ReactNode {
-  return <Toasts preventScreenReaderFromHiding />;
+  const insets = useSafeAreaInsets();
+  // The library adds the top inset to a bottom toast's position and subtracts the bottom one twice.
+  const bottom = insets.top - insets.bottom + TAB_BAR_CLEARANCE;
+  return <Toasts preventScreenReaderFromHiding extraInsets={{ bottom }} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -13,7 +13,7 @@ export function TopBar({ title, onBack }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + SPACING.xs }]}>
-      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+      <IconButton icon="chevron-back" label="Go back" onPress={onBack} />
       <Text role="heading" variant="label" isCentered isConstrained style={styles.title}>
         {title}
       </Text>

@@ -15,8 +15,8 @@ export function createCuePlayer(
 ): CuePlayer {
   let lastSpokenType: Cue['type'] | null = null;
 
-  function isSpeakingInstruction(): boolean {
-    return lastSpokenType === 'instruction' && speaker.isSpeaking();
+  function isSpeakingCue(type: Cue['type']): boolean {
+    return lastSpokenType === type && speaker.isSpeaking();
   }
 
   function playCue(cue: Cue, isMuted: boolean): void {
@@ -28,12 +28,12 @@ export function createCuePlayer(
     if (cue.type === 'closing') soundPlayer.play('chime');
 
     if (isMuted) return;
-    if (cue.type === 'countdown' && !settings.spokenCountdown) return;
-    if (cue.type === 'phase' && isSpeakingInstruction()) return;
+    if (cue.type === 'countdown' && (!settings.spokenCountdown || isSpeakingCue('phase'))) return;
+    if (cue.type === 'phase' && isSpeakingCue('instruction')) return;
     speaker.stop();
     speaker.speak(cue.text, settings.speechRate);
     lastSpokenType = cue.type;
   }
 
-  return { playCue, isSpeakingInstruction };
+  return { playCue, isSpeakingInstruction: () => isSpeakingCue('instruction') };
 }

@@ -15,8 +15,8 @@ export const COOL_DOWNS: Exercise[] = [
     gentleInstruction:
       'Kneel with your knees wide and ease your hips back. Rest your arms and forehead on a cushion.',
     howTo: [
-      'From hands and knees, sink your hips back towards your heels.',
-      'Walk your hands forward and rest your forehead on the mat.',
+      'From hands and knees, walk your hands a little way forward.',
+      'Sink your hips back to your heels and rest your forehead on the mat.',
       'Breathe into your back and let your shoulders soften.',
     ],
     easierOption: 'Widen your knees and rest your arms and forehead on a cushion.',

@@ -98,11 +98,11 @@ export const KNEELING_POSES: Exercise[] = [
     motion: { type: 'hold', isSided: true },
     met: MET.hatha,
     instruction:
-      'Kneel and step your left foot forward, knee over ankle. Keep your right knee down and reach both arms up.',
+      'Kneel up and step your left foot forward, knee over ankle. Keep your right knee down and reach both arms up.',
     gentleInstruction:
       'Kneel on a cushion. Step your left foot forward, knee over ankle, and rest both hands on that thigh.',
     howTo: [
-      'From hands and knees, step one foot forward until the knee is over the ankle.',
+      'Kneel upright and step one foot forward until the knee is over the ankle.',
       'Keep your back knee down and lift your chest.',
       'Reach your arms overhead and let your hips ease forward.',
     ],
