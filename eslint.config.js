@@ -34,7 +34,15 @@ function restrictLayer(files, directories, packagePatterns = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['coverage', 'dist', 'dist-preview', 'server', '.expo', 'lib/api/schema.d.ts', 'tools/*/output']),
+  globalIgnores([
+    'coverage',
+    'dist',
+    'dist-preview',
+    'server',
+    '.expo',
+    'lib/api/schema.d.ts',
+    'tools/*/output',
+  ]),
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],

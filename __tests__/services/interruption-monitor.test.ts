@@ -1,6 +1,11 @@
 import { Platform } from 'react-native';
+import {
+  lockScreen,
+  removeScreenLockModule,
+  resetAppState,
+  setAppState,
+} from '@/__tests__/support/app-state';
 import { createInterruptionMonitor } from '@/services/interruption-monitor';
-import { lockScreen, removeScreenLockModule, resetAppState, setAppState } from './mocks/app-state';
 import { audioState, resetAudio, startPhoneCall } from './mocks/expo-audio';
 
 jest.mock('expo-audio', () => jest.requireActual('./mocks/expo-audio'));

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
+import { lockScreen, resetAppState } from '@/__tests__/support/app-state';
 import { createDeviceServices } from '@/services/device-services';
-import { lockScreen, resetAppState } from './mocks/app-state';
 import { audioState, resetAudio } from './mocks/expo-audio';
 import { resetSpeech, speechState } from './mocks/expo-speech';
 

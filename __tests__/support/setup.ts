@@ -1,3 +1,4 @@
+jest.mock('expo-video', () => jest.requireActual('@/__tests__/support/expo-video-mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',

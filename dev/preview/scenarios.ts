@@ -1,6 +1,9 @@
 import { createFakeReminderScheduler } from '@/dev/fakes/reminder-scheduler';
 import { listPrecedingDates, type SampleHistory } from '@/dev/sample-history';
 import type { AppServices } from '@/lib/app/services';
+import { EXERCISES } from '@/lib/program/catalogue';
+import { bundledProgram } from '@/lib/program/program';
+import type { Day } from '@/lib/program/types';
 import { addCalendarDays, type LocalDate } from '@/lib/time/local-date';
 
 export type Scenario = {
@@ -31,6 +34,19 @@ function failMidDownload(createResponse: () => Promise<Response>): Scenario['rep
   });
 }
 
+/** Returns Day 1 with a first step that needs more room than any real one. */
+function createLongestStepDay(): Day {
+  const findLongest = (texts: string[]): string => texts.sort((a, b) => b.length - a.length)[0];
+  const day = bundledProgram.getDay(1, 'standard');
+  Object.assign(day.steps[0], {
+    name: findLongest(EXERCISES.map((exercise) => exercise.name)),
+    instruction: findLongest(EXERCISES.map((exercise) => exercise.instruction)),
+    side: 'right',
+    durationSec: 300,
+  });
+  return day;
+}
+
 export function createScenarios(today: LocalDate): Record<string, Scenario> {
   const sessionDates = [-9, -8, -6, -4, -3, -2, -1].map((offset) => addCalendarDays(today, offset));
   const history = { sessionDates };
@@ -45,6 +61,10 @@ export function createScenarios(today: LocalDate): Record<string, Scenario> {
     'after-break': { history: { sessionDates: [addCalendarDays(today, -14)] } },
     'day-30': { history: { sessionDates: listPrecedingDates(today, 29) } },
     'long-history': { history: { sessionDates: listPrecedingDates(today, 3650) } },
+    'longest-step': {
+      history: {},
+      replaceServices: () => ({ program: { getDay: createLongestStepDay } }),
+    },
 
     offline: { replaceServices: ({ api }) => ({ api: { ...api, fetch: rejectWithFault } }) },
     'download-stall': { replaceServices: stallDownload },

@@ -1,4 +1,4 @@
-import '@/__tests__/media/support/synchronous-digest';
+import '@/__tests__/support/synchronous-digest';
 import { createMemoryFileStore } from '@/dev/fakes/media-file-store';
 import { createStandInServer, type StandInServer } from '@/dev/media-server/stand-in-server';
 import { type MediaAsset, mediaAssetsSchema } from '@/lib/media/schema';
