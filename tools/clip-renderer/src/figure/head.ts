@@ -1,5 +1,5 @@
 /** The rigid parts attached to the head bone: the bun and the eyeballs. */
-import { type BufferGeometry, SphereGeometry, TorusGeometry, Vector3 } from 'three';
+import { Box3, type BufferGeometry, SphereGeometry, TorusGeometry, Vector3 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import type { Skeleton } from './skeleton.ts';
 
@@ -29,6 +29,12 @@ function readAttribute(geometry: BufferGeometry, name: string): Float32Array {
   return new Float32Array(geometry.attributes[name].array);
 }
 
+/** Translates `positions` upward until none is below the mat, as the bun of a supine figure would be. */
+function raiseAboveMat(positions: Float32Array): void {
+  const depth = Math.max(0, -new Box3().setFromArray(positions).min.y);
+  for (let index = 1; index < positions.length; index += 3) positions[index] += depth;
+}
+
 export function createHeadParts(skeleton: Skeleton): HeadParts {
   const head = skeleton.getBone('head');
   const eye = skeleton.getBone('eye.L').restPosition;
@@ -52,6 +58,7 @@ export function createHeadParts(skeleton: Skeleton): HeadParts {
     { geometry: hairBand, fields: HAIR_BAND_FIELDS },
     ...eyeballs.map((geometry) => ({ geometry, fields: EYE_FIELDS })),
   ];
+  const hairVertexCount = bun.attributes.position.count + hairBand.attributes.position.count;
   const merged = mergeGeometries(parts.map(({ geometry }) => geometry));
 
   return {
@@ -70,10 +77,9 @@ export function createHeadParts(skeleton: Skeleton): HeadParts {
         .translate(...head.restPosition.clone().negate().toArray())
         .applyQuaternion(head.rotation)
         .translate(...head.position.toArray());
-      return {
-        positions: readAttribute(posed, 'position'),
-        normals: readAttribute(posed, 'normal'),
-      };
+      const positions = readAttribute(posed, 'position');
+      raiseAboveMat(positions.subarray(0, hairVertexCount * 3));
+      return { positions, normals: readAttribute(posed, 'normal') };
     },
   };
 }
