@@ -5,12 +5,12 @@ import { getCurrentStep } from '@/lib/player/selectors';
 import { getStepUtterance } from '@/lib/program/speech';
 import type { Step } from '@/lib/program/types';
 
-/** Announces each step to screen readers, unless the coach is saying the same words. */
+/** Announces each step to screen readers, unless the Speaker is saying the same words. */
 export function useStepAnnouncement(): void {
   const step = usePlayback(getCurrentStep);
-  const isCoachSilent = usePlayer((state) => state.isMuted || !state.isSpeechAvailable);
+  const isSpeechDisabled = usePlayer((state) => state.isMuted || !state.isSpeechAvailable);
   const announceStep = useEffectEvent((startedStep: Step) => {
-    if (isCoachSilent) AccessibilityInfo.announceForAccessibility(getStepUtterance(startedStep));
+    if (isSpeechDisabled) AccessibilityInfo.announceForAccessibility(getStepUtterance(startedStep));
   });
   useEffect(() => announceStep(step), [step]);
 }

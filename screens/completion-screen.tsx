@@ -31,11 +31,10 @@ export function CompletionScreen({ navigation, route }: StackScreenProps<'Comple
   return (
     <Screen isCentered footer={footer}>
       <CompletionHeading
+        isCompact={result.newAchievementIds.length > 1}
         title={`Day ${result.dayIndex} complete`}
         message={
-          isCycleComplete
-            ? 'Thirty days of yoga. Look how far you have come.'
-            : 'Take a moment before you get up.'
+          isCycleComplete ? 'Look how far you have come.' : 'Take a moment before you get up.'
         }
       />
       <FigureCard
@@ -45,8 +44,9 @@ export function CompletionScreen({ navigation, route }: StackScreenProps<'Comple
           { value: result.streak, label: 'day streak' },
         ]}
       />
-      {isCycleComplete ? <IntensitySuggestion /> : <PracticeWeek />}
+      {!isCycleComplete && <PracticeWeek />}
       <NewAchievements ids={result.newAchievementIds} />
+      {isCycleComplete && <IntensitySuggestion />}
     </Screen>
   );
 }

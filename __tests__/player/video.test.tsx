@@ -8,6 +8,7 @@ import {
   startNextDay,
   tapControls,
 } from '@/__tests__/support/app';
+import { lockScreen } from '@/__tests__/support/app-state';
 import { createProgram } from '@/__tests__/support/builders';
 
 const program = createProgram(30, { videoKey: 'chair_hold' });
@@ -31,9 +32,10 @@ test('the video pauses with the session', async () => {
   expect(getVideoPlayer().playing).toBe(false);
 });
 
-test('the video plays again when the screen is unlocked', async () => {
+test('the video is released under a locked screen and plays again on unlocking', async () => {
   await launchPlayer({ program });
-  getVideoPlayer().pause();
+  await runAndSettle(lockScreen);
+  expect(screen.queryByTestId('video')).toBeNull();
 
   await returnToForeground();
 

@@ -138,7 +138,7 @@ test('a phone with no voice gets a notice in its first session only', async () =
   expect(screen.getByText('Stand tall.')).toBeOnTheScreen();
 });
 
-test('a screen reader announces each step while the coach is muted', async () => {
+test('a screen reader announces each step while the voice is muted', async () => {
   const services = await launchPlayer({ program, settings: { voiceOn: false } });
 
   await advanceSeconds(services, 30);
@@ -146,7 +146,7 @@ test('a screen reader announces each step while the coach is muted', async () =>
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(REST_INSTRUCTION);
 });
 
-test('a screen reader does not talk over the coach', async () => {
+test('a screen reader does not announce a step that the voice speaks', async () => {
   const services = await launchPlayer({ program });
 
   await advanceSeconds(services, 30);

@@ -4,6 +4,7 @@ import {
   getControl,
   getVideoPlayer,
   launchApp,
+  returnToForeground,
   tapControls,
 } from '@/__tests__/support/app';
 import { getExercise } from '@/lib/program/catalogue';
@@ -29,6 +30,16 @@ test("a guide's video can be paused", async () => {
   await tapControls('Pose library', 'Easy Seat', 'Pause video');
 
   expect(getVideoPlayer().playing).toBe(false);
+});
+
+test("a guide's video plays again after the system paused it in the background", async () => {
+  await launchApp();
+  await tapControls('Pose library', 'Easy Seat');
+  getVideoPlayer().pause();
+
+  await returnToForeground();
+
+  expect(getVideoPlayer().playing).toBe(true);
 });
 
 test('a guide without its clip says how to get it', async () => {

@@ -1,4 +1,5 @@
 import { bundledProgram } from '@/lib/program/program';
+import { sumDurationSec } from '@/lib/program/sections';
 import { estimateSpeechSec, getStepUtterance } from '@/lib/program/speech';
 import type { Step } from '@/lib/program/types';
 import { listStepViolations } from './violations';
@@ -69,11 +70,11 @@ test('every phase cue ends within its phase at the slowest rate', () => {
   expect(violations).toEqual([]);
 });
 
-test('the utterance of a salutation ends within its first phase at rate 0.75', () => {
+test('the utterance of a salutation ends within the two phases that it describes at rate 0.5', () => {
   const violations = listStepViolations(
     (step) =>
       !step.name.endsWith('Salutation') ||
-      estimateSpeechSec(getStepUtterance(step), 0.75) < step.phases[0].durationSec,
+      estimateSpeechSec(getStepUtterance(step), 0.5) < sumDurationSec(step.phases.slice(0, 2)),
   );
 
   expect(violations).toEqual([]);

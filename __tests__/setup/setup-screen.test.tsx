@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import {
   enterText,
   getControl,
@@ -62,6 +63,19 @@ test('a weight cleared after a failed attempt is not kept', async () => {
     weightKg: null,
     setupDone: true,
   });
+});
+
+test('the welcome makes way for the keyboard, and the button stays', async () => {
+  await launchApp(FIRST_LAUNCH);
+  const event = { endCoordinates: { screenY: 400, height: 290 } };
+
+  await runAndSettle(() => {
+    DeviceEventEmitter.emit('keyboardWillShow', event);
+    DeviceEventEmitter.emit('keyboardDidShow', event);
+  });
+
+  expect(screen.queryByText('Welcome to Unfurl')).toBeNull();
+  expect(getControl(DOWNLOAD)).toBeOnTheScreen();
 });
 
 test('progress shows megabytes and a percentage', async () => {

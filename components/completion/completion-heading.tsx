@@ -7,13 +7,16 @@ import { Text } from '@/components/ui/text';
 import { RADII, SPACING, TRANSITION_MS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const PORTRAIT_HEIGHT_RATIO = 0.22;
+/** Fractions of the window's height. */
+const PORTRAIT_RATIO = 0.22;
+const COMPACT_PORTRAIT_RATIO = 0.16;
 
-type Props = { title: string; message: string };
+type Props = { title: string; message: string; isCompact: boolean };
 
-export function CompletionHeading({ title, message }: Props): ReactNode {
+export function CompletionHeading({ title, message, isCompact }: Props): ReactNode {
   const styles = useStyles();
-  const size = Math.round(useWindowDimensions().height * PORTRAIT_HEIGHT_RATIO);
+  const { height } = useWindowDimensions();
+  const size = Math.round(height * (isCompact ? COMPACT_PORTRAIT_RATIO : PORTRAIT_RATIO));
   return (
     <View style={styles.heading}>
       <View style={styles.ring}>
@@ -40,6 +43,6 @@ export function CompletionHeading({ title, message }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   heading: { alignItems: 'center', gap: SPACING.xs },
   ring: { padding: 5, borderRadius: RADII.pill, backgroundColor: colors.primary },
-  portrait: { padding: SPACING.md, borderRadius: RADII.pill },
+  portrait: { paddingVertical: SPACING.xs, borderRadius: RADII.pill },
   badge: { marginTop: -30 },
 }));

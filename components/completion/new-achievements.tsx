@@ -19,7 +19,7 @@ export function NewAchievements({ ids }: Props): ReactNode {
       {ids.map((id, index) => (
         <Card key={id} accessible style={styles.card}>
           <Entrance movement="scale" delayMs={(index + 2) * TRANSITION_MS}>
-            <Medal id={id} isUnlocked />
+            <Medal id={id} isUnlocked size={54} />
           </Entrance>
           <View style={styles.labels}>
             <Text variant="label">{ACHIEVEMENT_DEFINITIONS[id].title}</Text>

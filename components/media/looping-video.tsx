@@ -1,9 +1,16 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Entrance } from '@/components/ui/entrance';
+import Animated from 'react-native-reanimated';
+import { TRANSITION_MS } from '@/constants/theme';
 import { useForeground } from '@/hooks/use-foreground';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const FIRST_FRAME_TIMEOUT_MS = 1000;
+const COVER_TRANSITION = {
+  transitionProperty: 'opacity',
+  transitionDuration: TRANSITION_MS,
+} as const;
 
 type Props = {
   uri: string;
@@ -27,8 +34,15 @@ function playFromPosition(player: VideoPlayer, positionSec: number | undefined):
 }
 
 export function LoopingVideo({ uri, isPlaying, getPositionSec, onError }: Props): ReactNode {
+  const styles = useStyles();
   const player = useVideoPlayer(uri, configurePlayer);
   const [hasLoaded, setHasLoaded] = useState(false);
+  const [isCovered, setIsCovered] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsCovered(false), FIRST_FRAME_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'readyToPlay') setHasLoaded(true);
@@ -45,19 +59,24 @@ export function LoopingVideo({ uri, isPlaying, getPositionSec, onError }: Props)
   useForeground(applyPlayState);
 
   return (
-    <Entrance style={styles.video}>
+    <>
       <VideoView
         player={player}
         contentFit="contain"
         nativeControls={false}
         allowsVideoFrameAnalysis={false}
         surfaceType="textureView"
-        style={styles.video}
+        onFirstFrameRender={() => setIsCovered(false)}
+        style={styles.layer}
       />
-    </Entrance>
+      <Animated.View
+        style={[styles.layer, styles.cover, COVER_TRANSITION, { opacity: isCovered ? 1 : 0 }]}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  layer: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+  cover: { backgroundColor: colors.mediaBackground },
+}));

@@ -3,6 +3,7 @@ import { Easing, StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
+import { useIsInBackground } from '@/hooks/use-foreground';
 import { usePlayback } from '@/hooks/use-player';
 import { useThemeColors } from '@/hooks/use-theme';
 import { describeDuration, formatTimer } from '@/lib/format';
@@ -18,12 +19,14 @@ type Props = { size: number };
 export function CountdownRing({ size }: Props): ReactNode {
   const colors = useThemeColors();
   const prefersReducedMotion = useReducedMotion();
+  // In the background, iOS runs animation frames unthrottled and then kills the busy app.
+  const isInBackground = useIsInBackground();
   const secondsLeft = usePlayback(getStepSecondsLeft);
   const durationSec = usePlayback((playback) => playback.stepDurationMs / 1000);
   const isPaused = usePlayback((playback) => playback.status === 'paused');
 
   // Sweeping for one second towards the next second's value makes the motion continuous.
-  const sweepSec = isPaused || prefersReducedMotion ? 0 : 1;
+  const sweepSec = isPaused || prefersReducedMotion || isInBackground ? 0 : 1;
   const showsMinutes = secondsLeft >= 60;
   const fontSize = Math.round(size * (showsMinutes ? MINUTES_FONT_RATIO : SECONDS_FONT_RATIO));
 

@@ -23,7 +23,7 @@ export function ExitSheet({ onClose }: Props): ReactNode {
     ? 'Your time is saved, and this day stays completed.'
     : `Your place is saved. You can pick up at ${resumeStep.name} whenever you like.`;
   return (
-    <Sheet title="Leave this session?" message={message} onDismiss={onClose}>
+    <Sheet allowsLandscape title="Leave this session?" message={message} onDismiss={onClose}>
       <Button label="Keep practising" onPress={keepPractising} />
       <Button label="Save and leave" variant="plain" onPress={exitVisit} />
     </Sheet>

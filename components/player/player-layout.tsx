@@ -7,10 +7,12 @@ import { PlayerHeader } from '@/components/player/player-header';
 import { PlayerStage } from '@/components/player/player-stage';
 import { StepDetails } from '@/components/player/step-details';
 import { RADII, SPACING } from '@/constants/theme';
+import { useSpeechNotice } from '@/hooks/use-speech-notice';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** The height that the full-size details and controls need below a video of useful size. */
 const REGULAR_LAYOUT_MIN_HEIGHT = 700;
+const LARGE_LANDSCAPE_MIN_HEIGHT = 390;
 
 type Props = { onExit: () => void };
 
@@ -19,6 +21,8 @@ export function PlayerLayout({ onExit }: Props): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // The notice's state lives here, because rotating remounts the stage.
+  const speechNotice = useSpeechNotice();
   const isCompact = height - insets.top - insets.bottom < REGULAR_LAYOUT_MIN_HEIGHT;
   const safeArea = {
     paddingTop: insets.top + SPACING.xs,
@@ -26,23 +30,20 @@ export function PlayerLayout({ onExit }: Props): ReactNode {
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const panel = (
-    <>
-      <StepDetails isCompact={isCompact} />
-      <NextStep isCompact={isCompact} />
-      <PlayerControls isCompact={isCompact} />
-    </>
-  );
 
   if (width > height) {
     return (
       <View style={[styles.screen, styles.landscape, safeArea]}>
-        <View style={styles.landscapeStage}>
-          <PlayerStage />
+        <View style={styles.landscapeMedia}>
+          <View style={styles.landscapeStage}>
+            <PlayerStage speechNotice={speechNotice} />
+          </View>
+          <NextStep isCompact={isCompact} />
         </View>
         <View style={styles.landscapePanel}>
           <PlayerHeader onExit={onExit} />
-          {panel}
+          <StepDetails isCompact={height < LARGE_LANDSCAPE_MIN_HEIGHT} />
+          <PlayerControls isCompact={isCompact} />
         </View>
       </View>
     );
@@ -50,8 +51,10 @@ export function PlayerLayout({ onExit }: Props): ReactNode {
   return (
     <View style={[styles.screen, safeArea, { gap: isCompact ? SPACING.sm : SPACING.lg }]}>
       <PlayerHeader onExit={onExit} />
-      <PlayerStage />
-      {panel}
+      <PlayerStage speechNotice={speechNotice} />
+      <StepDetails isCompact={isCompact} />
+      <NextStep isCompact={isCompact} />
+      <PlayerControls isCompact={isCompact} />
     </View>
   );
 }
@@ -59,6 +62,7 @@ export function PlayerLayout({ onExit }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   landscape: { flexDirection: 'row' },
+  landscapeMedia: { flex: 1, gap: SPACING.sm },
   landscapeStage: {
     flex: 1,
     overflow: 'hidden',

@@ -11,16 +11,17 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useClip } from '@/hooks/use-clip';
 import { usePlayback, usePlayer } from '@/hooks/use-player';
-import { useSpeechNotice } from '@/hooks/use-speech-notice';
+import type { SpeechNotice } from '@/hooks/use-speech-notice';
 import { getCurrentStep } from '@/lib/player/selectors';
 
+type Props = { speechNotice: SpeechNotice };
+
 /** The video area, which is also a large pause button. Notices take their room from it. */
-export function PlayerStage(): ReactNode {
+export function PlayerStage({ speechNotice }: Props): ReactNode {
   const step = usePlayback(getCurrentStep);
   const pauseReason = usePlayback((playback) => playback.pauseReason);
   const togglePause = usePlayer((state) => state.togglePause);
   const clip = useClip(step.videoKey);
-  const speechNotice = useSpeechNotice();
   const hasNotice = clip.isUnavailable || speechNotice.isVisible;
 
   return (

@@ -4,6 +4,7 @@ import { LoopingVideo } from '@/components/media/looping-video';
 import { MediaFrame } from '@/components/media/media-frame';
 import { Poster } from '@/components/media/poster';
 import type { VerifiedClip } from '@/hooks/use-clip';
+import { useIsInBackground } from '@/hooks/use-foreground';
 import { usePlayback, usePlayerStore } from '@/hooks/use-player';
 import { getCyclePositionSec } from '@/lib/player/selectors';
 import { getPosterKey } from '@/lib/program/media-keys';
@@ -13,6 +14,7 @@ type Props = { step: Step; clip: VerifiedClip };
 
 export function StepVideo({ step, clip }: Props): ReactNode {
   const store = usePlayerStore();
+  const isInBackground = useIsInBackground();
   const isRunning = usePlayback((playback) => playback.status === 'running');
   const stepStartCount = usePlayback((playback) => playback.stepStartCount);
   const getPositionSec = (): number => getCyclePositionSec(store.getState().playback);
@@ -28,7 +30,7 @@ export function StepVideo({ step, clip }: Props): ReactNode {
   }
   return (
     <MediaFrame shape="custom" style={StyleSheet.absoluteFill}>
-      {clip.uri && (
+      {clip.uri && !isInBackground && (
         <LoopingVideo
           key={stepStartCount}
           uri={clip.uri}

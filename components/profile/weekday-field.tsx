@@ -6,9 +6,12 @@ import { FieldError } from '@/components/ui/field-error';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { settingsSchema } from '@/lib/settings/schema';
 import { formatIsoWeekday, ISO_WEEKDAYS } from '@/lib/time/local-date';
+
+const ONE_ROW_MIN_WIDTH = 320;
 
 const weekdaysResolver = zodResolver(settingsSchema.pick({ reminderDays: true }));
 
@@ -17,6 +20,7 @@ type Props = { weekdays: number[]; onChange: (weekdays: number[]) => void };
 /** Saves on each tap. A tap that would clear the last day shows an error and changes nothing. */
 export function WeekdayField({ weekdays, onChange }: Props): ReactNode {
   const styles = useStyles();
+  const fitsOneRow = useContentWidth() >= ONE_ROW_MIN_WIDTH;
   const { control, handleSubmit } = useForm({
     resolver: weekdaysResolver,
     values: { reminderDays: weekdays },
@@ -34,7 +38,7 @@ export function WeekdayField({ weekdays, onChange }: Props): ReactNode {
 
   return (
     <View style={styles.field}>
-      <View style={styles.days}>
+      <View style={[styles.days, !fitsOneRow && styles.twoRows]}>
         {ISO_WEEKDAYS.map((weekday) => {
           const isChecked = weekdays.includes(weekday);
           return (
@@ -66,13 +70,14 @@ export function WeekdayField({ weekdays, onChange }: Props): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  // Seven full-size targets need some of the card's padding; on a narrower phone they wrap.
+  // Seven full-size targets need some of the card's padding.
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     marginHorizontal: -SPACING.md,
   },
+  twoRows: { alignSelf: 'center', width: 4 * MIN_TOUCH_TARGET },
   target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, padding: 2 },
   circle: {
     flex: 1,

@@ -51,7 +51,7 @@ export function ChartColumn({ date, bar, isToday, isSelected, onPress }: Props):
         <Text
           variant="small"
           color={isToday ? 'primaryText' : 'foregroundTertiary'}
-          isConstrained
+          maxFontSizeMultiplier={1.15}
           style={isToday && styles.emphasis}
         >
           {formatLocalDate(date, 'EEE')}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { ChartColumn } from '@/components/reports/chart-column';
 import { Card } from '@/components/ui/card';
@@ -13,7 +13,8 @@ import { calculateBarGeometry } from '@/lib/reports/bar-geometry';
 import type { DayActivity } from '@/lib/reports/week-report';
 import type { LocalDate } from '@/lib/time/local-date';
 
-const PLOT_HEIGHT = 198;
+/** A fraction of the window's height. */
+const PLOT_RATIO = 0.235;
 
 type Props = {
   days: DayActivity[];
@@ -25,8 +26,9 @@ export function MinutesChart({ days, selectedDate, onSelectDate }: Props): React
   const colors = useThemeColors();
   const today = useToday();
   const width = useContentWidth() - 2 * SPACING.sm;
+  const height = Math.round(useWindowDimensions().height * PLOT_RATIO);
   const minutes = days.map((day) => roundToMinutes(day.activeSec));
-  const { bars, gridLines, plotLeft } = calculateBarGeometry(minutes, width, PLOT_HEIGHT);
+  const { bars, gridLines, plotLeft } = calculateBarGeometry(minutes, width, height);
 
   return (
     <Card style={styles.card}>
@@ -34,7 +36,7 @@ export function MinutesChart({ days, selectedDate, onSelectDate }: Props): React
         Minutes per day
       </Text>
       <View style={styles.plot}>
-        <Svg aria-hidden width={width} height={PLOT_HEIGHT}>
+        <Svg aria-hidden width={width} height={height}>
           {gridLines.map(({ value, y }) => (
             <G key={value}>
               <Line

@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/constants/theme';
 import { useRuntime, useSettings } from '@/hooks/use-runtime';
 import { formatCount, formatDuration } from '@/lib/format';
-import { countActiveDays, findLongestDay, findMostWorkedArea } from '@/lib/reports/insights';
+import { getPractisedDates } from '@/lib/progress/streaks';
+import { findLongestDay, findMostWorkedArea } from '@/lib/reports/insights';
 import type { WeekReport } from '@/lib/reports/week-report';
 import { formatLocalDate } from '@/lib/time/local-date';
 
@@ -42,7 +43,7 @@ export function WeekInsights({ report }: Props): ReactNode {
       <Insight
         icon="calendar"
         label="Days practised"
-        value={`${countActiveDays(report.days)} of 7`}
+        value={`${getPractisedDates(report.logs).size} of 7`}
       />
       {longestDay.activeSec > 0 && (
         <Insight

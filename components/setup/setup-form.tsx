@@ -63,7 +63,7 @@ export function SetupForm({ control }: Props): ReactNode {
             Optional, for calories
           </Text>
         </View>
-        <WeightField control={control} trailing={unitControl} />
+        <WeightField control={control} trailing={<View style={styles.units}>{unitControl}</View>} />
       </View>
       <ListCard>
         <SwitchRow
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   poster: { flexGrow: 1, minHeight: 130, maxHeight: 340, borderRadius: RADII.media },
   welcome: { gap: SPACING.xs },
   field: { gap: SPACING.sm },
+  units: { width: 100 },
   fieldLabel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

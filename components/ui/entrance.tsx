@@ -1,41 +1,31 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { TRANSITION_MS } from '@/constants/theme';
+
+const KEYFRAMES = {
+  none: css.keyframes({ from: { opacity: 0 } }),
+  rise: css.keyframes({ from: { opacity: 0, transform: [{ translateY: 48 }] } }),
+  scale: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.6 }] } }),
+  grow: css.keyframes({ from: { opacity: 0, transform: [{ scaleY: 0.1 }] } }),
+};
 
 type Props = ViewProps & {
   /** Accompanies the fade, unless the user prefers reduced motion. */
-  movement?: 'none' | 'rise' | 'scale' | 'grow';
+  movement?: keyof typeof KEYFRAMES;
   delayMs?: number;
 };
 
-/** Fades its content in once, when it mounts. */
+/**
+ * Fades its content in once, when it mounts. It uses keyframes, because Reanimated 4.5.1 can revert
+ * a shared-value style to its initial, invisible state if the app is backgrounded during the fade.
+ */
 export function Entrance({ movement = 'none', delayMs = 0, style, ...props }: Props): ReactNode {
-  const appliedMovement = useReducedMotion() ? 'none' : movement;
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    const fade = withTiming(1, { duration: TRANSITION_MS, reduceMotion: ReduceMotion.Never });
-    progress.set(withDelay(delayMs, fade, ReduceMotion.Never));
-  }, [delayMs, progress]);
-
-  const animatedStyle = useAnimatedStyle(() => {
-    const fraction = progress.get();
-    const transforms = {
-      none: [],
-      rise: [{ translateY: 48 * (1 - fraction) }],
-      scale: [{ scale: 0.6 + 0.4 * fraction }],
-      grow: [{ scaleY: fraction }],
-    };
-    return { opacity: fraction, transform: transforms[appliedMovement] };
-  });
-
-  return <Animated.View style={[style, animatedStyle]} {...props} />;
+  const animation = {
+    animationName: KEYFRAMES[useReducedMotion() ? 'none' : movement],
+    animationDuration: TRANSITION_MS,
+    animationDelay: delayMs,
+    animationFillMode: 'backwards',
+  } as const;
+  return <Animated.View style={[style, animation]} {...props} />;
 }

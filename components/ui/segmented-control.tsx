@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 export type ChoiceProps<Value> = {
@@ -12,6 +12,7 @@ export type ChoiceProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+/** Divides its parent's width equally between the options. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -49,12 +50,11 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.thumbnail + 2, backgroundColor: colors.track },
-  segment: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET + 4, height: MIN_TOUCH_TARGET, padding: 3 },
+  segment: { flex: 1, height: MIN_TOUCH_TARGET, padding: 3 },
   content: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.thumbnail,
   },
   selected: { backgroundColor: colors.raised, boxShadow: '0 1px 3px rgba(15, 23, 42, 0.2)' },

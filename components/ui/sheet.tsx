@@ -11,11 +11,12 @@ type Props = {
   message?: string;
   /** Called for a tap outside the sheet, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  allowsLandscape?: boolean;
   children: ReactNode;
 };
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, message, onDismiss, children }: Props): ReactNode {
+export function Sheet({ title, message, onDismiss, allowsLandscape, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -24,7 +25,7 @@ export function Sheet({ title, message, onDismiss, children }: Props): ReactNode
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={allowsLandscape ? ['portrait', 'landscape'] : ['portrait']}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>

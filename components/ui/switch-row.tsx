@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, TRANSITION_MS } from '@/constants/theme';
@@ -15,9 +15,11 @@ type Props = { label: string; detail?: string; value: boolean; onChange: (value:
 /** The whole row is the switch, so its touch target is the row's size. */
 export function SwitchRow({ label, detail, value, onChange }: Props): ReactNode {
   const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
-  }));
+  const thumbStyle = {
+    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+    transitionProperty: 'transform' as const,
+    transitionDuration: useReducedMotion() ? 0 : TRANSITION_MS,
+  };
   return (
     <Touchable
       role="switch"

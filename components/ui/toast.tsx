@@ -27,8 +27,8 @@ function ToastMessage({ message, icon, width }: Props): ReactNode {
 
 /** Shows a short message and reads it to screen readers. It replaces the previous one. */
 export function showToast(message: string, icon: IconName): void {
+  toast.remove();
   toast(message, {
-    id: 'message',
     position: ToastPosition.BOTTOM,
     animationType: 'fade',
     disableShadow: true,

@@ -7,7 +7,7 @@ export type FakeBackupFiles = BackupFiles & {
 };
 
 export function createPickedFile(text: string): PickedFile {
-  return { byteCount: new TextEncoder().encode(text).length, readText: async () => text };
+  return { byteCount: new Blob([text]).size, readText: async () => text };
 }
 
 export function createFakeBackupFiles(): FakeBackupFiles {

@@ -9,7 +9,8 @@ export type ScreenState = {
   actions?: Action[];
   /** Text to scroll to the top before the capture. */
   scrollTo?: string;
-  isLandscape?: boolean;
+  /** `keyboard` takes a keyboard's height from the window. */
+  layout?: 'landscape' | 'keyboard';
 };
 
 const START_DAY = [/^Continue Day/, 'Start'];
@@ -44,6 +45,12 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'setup-form': { scenario: 'fresh', actions: [waitForText('MB')] },
   'setup-invalid': { scenario: 'fresh', actions: [typeText('7'), /^Download/], scrollTo: 'Weight' },
+  'setup-keyboard': {
+    scenario: 'fresh',
+    actions: [typeText('70')],
+    scrollTo: 'Weight',
+    layout: 'keyboard',
+  },
   'setup-offline': { scenario: 'offline' },
   'setup-retry-failed': { scenario: 'offline', actions: ['Retry'] },
   'setup-downloading': {
@@ -97,7 +104,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'player-landscape': {
     scenario: 'mid-cycle',
     actions: [...START_DAY, playUntil('Warrior II')],
-    isLandscape: true,
+    layout: 'landscape',
   },
 
   'completion-first': { scenario: 'ready', actions: FINISH_DAY },

@@ -8,7 +8,7 @@ import { getLogsKey, type SaveDocument } from '@/lib/storage/documents';
 import type { Clock } from '@/lib/time/clock';
 import { getLocalDateTime } from '@/lib/time/local-date';
 
-/** One stay in the Player, as it stands now. Its id becomes the id of its log. */
+/** A snapshot of one visit to the Player. Its id becomes the id of its log. */
 export type Visit = {
   id: string;
   dayIndex: number;

@@ -5,10 +5,6 @@ import type { ProgramSource } from '@/lib/program/types';
 import type { SessionLog } from '@/lib/progress/schema';
 import type { DayActivity } from '@/lib/reports/week-report';
 
-export function countActiveDays(days: DayActivity[]): number {
-  return days.filter((day) => day.activeSec > 0).length;
-}
-
 /** The earliest day wins a tie. */
 export function findLongestDay(days: DayActivity[]): DayActivity {
   return days.reduce((longest, day) => (day.activeSec > longest.activeSec ? day : longest));

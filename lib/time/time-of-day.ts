@@ -14,14 +14,19 @@ export function serializeTimeOfDay({ hour, minute }: TimeOfDay): string {
   return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
+function convertTo12Hour(hour: number): { displayHour: number; period: string } {
+  return { displayHour: hour % 12 || 12, period: hour < 12 ? 'AM' : 'PM' };
+}
+
 export function formatHour(hour: number, uses24HourFormat: boolean): string {
-  return uses24HourFormat ? padTwoDigits(hour) : String(hour % 12 || 12);
+  const { displayHour, period } = convertTo12Hour(hour);
+  return uses24HourFormat ? padTwoDigits(hour) : `${displayHour} ${period}`;
 }
 
 export function formatTimeOfDay(time: string, uses24HourFormat: boolean): string {
-  if (uses24HourFormat) return time;
   const { hour, minute } = parseTimeOfDay(time);
-  return `${formatHour(hour, false)}:${padTwoDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
+  const { displayHour, period } = convertTo12Hour(hour);
+  return uses24HourFormat ? time : `${displayHour}:${padTwoDigits(minute)} ${period}`;
 }
 
 export function getGreeting(time: string): string {
