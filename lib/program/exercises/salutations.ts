@@ -56,8 +56,8 @@ export const SALUTATIONS: Exercise[] = [
       ],
     },
     met: MET.vinyasa,
-    instruction: 'First, reach up.',
-    gentleInstruction: 'Knees bent, reach up.',
+    instruction: 'Reach up, then fold forward.',
+    gentleInstruction: 'Knees bent, reach up, then fold.',
     howTo: [
       'From Mountain, breathe in and reach up, then breathe out and fold forward.',
       'Breathe in and lift halfway with a flat back, then breathe out and fold again.',
@@ -81,8 +81,8 @@ export const SALUTATIONS: Exercise[] = [
       gentlePhases: [...OPENING_PHASES, ...GENTLE_FLOOR_PHASES, ...CLOSING_PHASES],
     },
     met: MET.sunSalutation,
-    instruction: 'First, reach up.',
-    gentleInstruction: 'Knees bent, reach up.',
+    instruction: 'Reach up, then fold forward.',
+    gentleInstruction: 'Knees bent, reach up, then fold.',
     howTo: [
       'From the front of your mat, reach up, fold, lift halfway and step back to Plank.',
       'Lower your knees and belly, lift into a low Cobra, then press back to Downward Dog.',
