@@ -6,6 +6,7 @@ import {
   runAndSettle,
   tapControls,
 } from '@/__tests__/support/app';
+import { setAppState } from '@/__tests__/support/app-state';
 import { BREATHING, createProgram } from '@/__tests__/support/builders';
 
 const FIVE_SECOND_INSTRUCTION = 'Breathe in through your nose for four, and out for six.';
@@ -51,4 +52,16 @@ test('the clip is in phase after a pause', async () => {
   await tapControls('Resume');
 
   expect(getVideoPlayer()).toMatchObject({ currentTime: 3, playing: true });
+});
+
+test('a clip gets a valid position when its step ends before React has rendered the next', async () => {
+  const services = await launchPlayer({ program: createProgram(BREATHING, 30) });
+  const videoPlayer = getVideoPlayer();
+
+  await runAndSettle(() => {
+    services.clock.advance(60_000);
+    setAppState('active');
+  });
+
+  expect(videoPlayer.currentTime).toBe(0);
 });

@@ -17,7 +17,8 @@ export function StepVideo({ step, clip }: Props): ReactNode {
   const isInBackground = useIsInBackground();
   const isRunning = usePlayback((playback) => playback.status === 'running');
   const stepStartCount = usePlayback((playback) => playback.stepStartCount);
-  const getPositionSec = (): number => getCyclePositionSec(store.getState().playback);
+  const getPositionSec = (): number =>
+    getCyclePositionSec(step, store.getState().playback.stepElapsedMs);
 
   if (clip.isUnavailable && step.videoKey) {
     return (

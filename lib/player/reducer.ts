@@ -5,7 +5,7 @@ export const REST_EXTENSION_SEC = 15;
 const MAX_STEP_DURATION_MS = 300_000;
 
 /** A longer gap between events means that the system suspended the app; it is not practice. */
-export const MAX_EVENT_GAP_MS = 10_000;
+const MAX_EVENT_GAP_MS = 10_000;
 
 export type PauseReason = 'user' | InterruptionReason;
 

@@ -48,7 +48,7 @@ export function getPhasePosition(playback: Playback): { phase: Phase; startMs: n
   return { phase: phases[phaseIndex], startMs };
 }
 
-/** Returns the time within the repeating cycle of a step that has phases. */
-export function getCyclePositionSec(playback: Playback): number {
-  return (playback.stepElapsedMs / 1000) % sumDurationSec(getCurrentStep(playback).phases);
+/** Returns the time within the repeating cycle of `step`, which must have phases. */
+export function getCyclePositionSec(step: Step, stepElapsedMs: number): number {
+  return (stepElapsedMs / 1000) % sumDurationSec(step.phases);
 }
