@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { PickedFile } from '@/lib/backup/backup-files';
-import { progressSchema, sessionLogsSchema } from '@/lib/progress/schema';
+import { progressSchema, sessionLogsSchema, timestampSchema } from '@/lib/progress/schema';
 import { settingsSchema } from '@/lib/settings/schema';
 import { SCHEMA_VERSION } from '@/lib/storage/documents';
 
@@ -11,7 +11,7 @@ const headerSchema = z.object({ format: z.literal(FORMAT_NAME), schemaVersion: z
 
 /** Omits what describes one phone rather than its user. */
 const backupSchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
   settings: settingsSchema.omit({ setupDone: true, speechNoticeShown: true }),
   progress: progressSchema.omit({ latestLog: true }),
   logs: sessionLogsSchema,
@@ -23,7 +23,7 @@ export const BACKUP_REFUSALS = {
   unreadable: 'This file couldn’t be opened. Save it to your phone and try again.',
   oversized: 'This file is over 20 MB, which is too large for an Unfurl backup.',
   foreign: 'This file isn’t an Unfurl backup.',
-  truncated: 'This backup is incomplete. Try another copy of it.',
+  truncated: 'This backup is incomplete or has been edited. Try another copy of it.',
   damaged: 'Part of this backup is damaged. Try another copy of it.',
   'newer-version': 'This backup comes from a newer Unfurl. Update the app, then try again.',
   'history-too-large': 'Together with this backup, your history would be over the 5 MB limit.',

@@ -13,7 +13,7 @@ export const ACHIEVEMENT_IDS = [
 ] as const;
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime({ offset: true });
 const dayIndexSchema = z.int().min(1).max(DAY_COUNT);
 
 const cycleSchema = z.object({
