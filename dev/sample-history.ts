@@ -26,7 +26,7 @@ export function listPrecedingDates(today: LocalDate, dayCount: number): LocalDat
   return Array.from({ length: dayCount }, (_, index) => addCalendarDays(today, index - dayCount));
 }
 
-export function createSampleLogs(sessionDates: LocalDate[]): SessionLog[] {
+function createSampleLogs(sessionDates: LocalDate[]): SessionLog[] {
   const days = listDays(bundledProgram, 'standard');
   return sessionDates.map((localDate, index) => {
     const { index: dayIndex, steps } = days[index % DAY_COUNT];

@@ -1,4 +1,6 @@
-const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { testEnvironment } = require('@react-native/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
 
 /** Adds `setProcessTimeZone`. A test's `process.env` is a copy, so setting TZ there does nothing. */
 module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
   slider: { height: MIN_TOUCH_TARGET },
 });

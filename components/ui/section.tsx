@@ -4,35 +4,25 @@ import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-type TitleProps = { title: string; detail?: string };
+type Props = { title: string; detail?: string; children: ReactNode };
 
-export function SectionTitle({ title, detail }: TitleProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <View style={styles.bar} />
-        <Text role="heading" variant="label" style={styles.title}>
-          {title}
-        </Text>
-      </View>
-      {detail && (
-        <Text variant="detail" color="foregroundTertiary">
-          {detail}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-export function Section({
-  children,
-  ...titleProps
-}: TitleProps & { children: ReactNode }): ReactNode {
+export function Section({ title, detail, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <SectionTitle {...titleProps} />
+      <View style={styles.header}>
+        <View style={styles.titleRow}>
+          <View style={styles.bar} />
+          <Text role="heading" variant="label" style={styles.title}>
+            {title}
+          </Text>
+        </View>
+        {detail && (
+          <Text variant="detail" color="foregroundTertiary">
+            {detail}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 /** Writes screenshots/<state>/<variant>.png for every state, and checks its controls. */
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { SCREEN_STATES } from '@/e2e/screenshots/states';
 import { applyFontScale, tapControls } from '@/e2e/support/actions';
 import { test } from '@/e2e/support/fixtures';
@@ -11,6 +11,7 @@ const PHONES = [
   { width: 320, height: 568, top: 20, bottom: 0 },
 ];
 const KEYBOARD_HEIGHT = 290;
+const HEADING_COLORS = { dark: 'rgb(241, 245, 249)', light: 'rgb(15, 23, 42)' };
 const ANIMATION_WAIT_MS = 1200;
 
 function getWindow({ width, height, top, bottom }: (typeof PHONES)[number], layout?: string) {
@@ -37,6 +38,17 @@ function listInaccessibleControls() {
       size: Math.min(control.offsetWidth, control.offsetHeight),
     }))
     .filter(({ name, size }) => name === '' || size < 44);
+}
+
+/** react-native-web misses a change that coincides with a render, so this repeats it if needed. */
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  const heading = page.getByRole('heading').first();
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.waitForTimeout(100);
+    await page.emulateMedia({ colorScheme });
+    await expect(heading).toHaveCSS('color', HEADING_COLORS[colorScheme], { timeout: 2000 });
+  }).toPass();
 }
 
 test.use({ deviceScaleFactor: 2 });
@@ -72,7 +84,7 @@ for (const [name, { scenario, actions = [], scrollTo, layout }] of Object.entrie
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(viewport);
       for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
+        await setColorScheme(page, colorScheme);
         await captureVariant(`${phone.width}-${colorScheme}`);
       }
       // The chart's seven columns cannot be 44 points wide on the smallest phone.

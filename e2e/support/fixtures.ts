@@ -26,6 +26,9 @@ export const test = baseTest.extend<TestFixtures, { sharedServer: ApiServer }>({
     await server.stop();
   },
   async openScenario({ page, sharedServer }, provide) {
+    page.on('console', (message) => {
+      if (message.type() === 'error') console.error(message.text());
+    });
     await provide(async (name, server = sharedServer) => {
       await page.goto(`/preview.html?scenario=${name}&api=${server.url}`);
     });

@@ -1,6 +1,6 @@
 import type { Step } from '@/lib/program/types';
 
-export const DEFAULT_WEIGHT_KG = 60;
+const DEFAULT_WEIGHT_KG = 60;
 
 /** `metSeconds` is the sum of MET × active seconds over the steps. */
 export function calculateCalories(metSeconds: number, weightKg: number | null): number {
