@@ -29,7 +29,7 @@ export function PlayerStage({ speechNotice }: Props): ReactNode {
       {speechNotice.isVisible && (
         <Notice
           icon="volume-mute-outline"
-          message="There is no voice available, so follow the text."
+          message="This phone has no voice available."
           trailing={
             <IconButton icon="close" label="Dismiss" onPress={speechNotice.dismissNotice} />
           }

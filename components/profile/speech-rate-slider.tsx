@@ -14,7 +14,7 @@ export function SpeechRateSlider(): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.header}>
-        <Text>Speech rate · {settings.speechRate.toFixed(1)}×</Text>
+        <Text style={styles.label}>Speech rate · {settings.speechRate.toFixed(1)}×</Text>
         <VoiceSampleButton />
       </View>
       <Slider
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  label: { paddingVertical: SPACING.sm },
   slider: { height: MIN_TOUCH_TARGET },
 });
