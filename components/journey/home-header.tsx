@@ -17,7 +17,7 @@ export function HomeHeader({ cycleNumber, greeting, streak }: Props): ReactNode 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="detailLabel" color="foregroundTertiary">
+        <Text variant="detailLabel" color="foregroundTertiary" isConstrained>
           Cycle {cycleNumber}
         </Text>
         <Text role="heading" variant={greetingVariant} maxFontSizeMultiplier={1.1}>
