@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useForeground } from '@/hooks/use-foreground';
 import { useRuntime } from '@/hooks/use-runtime';
-import { refreshDerivedState } from '@/lib/app/runtime';
+import { refreshDateAndReminders } from '@/lib/app/runtime';
 
 const MINUTE_MS = 60_000;
 
 /** Keeps date-dependent state current: on foreground, and on the minute while the app is open. */
 export function useDateRefresh(): void {
   const runtime = useRuntime();
-  useForeground(() => refreshDerivedState(runtime));
+  useForeground(() => refreshDateAndReminders(runtime));
 
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout>;

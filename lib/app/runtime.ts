@@ -65,15 +65,18 @@ function createRuntime(services: AppServices, stored: StoredData): AppRuntime {
   };
 }
 
-/** Updates what depends on the date and the logs. Runs at launch, on foreground and per new log. */
-export function refreshDerivedState(runtime: AppRuntime): void {
+/** Rereads the date and reconciles the reminders, which depend on it. */
+export function refreshDateAndReminders(runtime: AppRuntime): void {
   runtime.calendarStore.getState().refreshDateTime();
+  void runtime.reminderStore.getState().reconcileReminders();
+}
 
+/** Updates what depends on the logs. Runs at launch and whenever they change. */
+function refreshDerivedState(runtime: AppRuntime): void {
   const { settings, updateSettings } = runtime.settingsStore.getState();
   const longestStreak = getLongestStreak(runtime.progressStore.getState().logs);
   if (longestStreak > settings.bestStreak) updateSettings({ bestStreak: longestStreak });
-
-  void runtime.reminderStore.getState().reconcileReminders();
+  refreshDateAndReminders(runtime);
 }
 
 /** Rejects, having written no defaults, if the stored data cannot be read. */
