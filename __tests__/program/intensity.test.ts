@@ -12,7 +12,7 @@ function getDifferenceSec(day: Day, stepIndex: number) {
   );
 }
 
-function serialiseSequence({ steps }: Day) {
+function serializeSequence({ steps }: Day) {
   return steps
     .map((step) => [step.id, step.kind, step.exerciseId, step.side, step.videoKey])
     .join();
@@ -20,7 +20,7 @@ function serialiseSequence({ steps }: Day) {
 
 test('every intensity has the same steps in the same order', () => {
   const violations = listDayViolations(
-    (day) => serialiseSequence(day) === serialiseSequence(standardDays[day.index - 1]),
+    (day) => serializeSequence(day) === serializeSequence(standardDays[day.index - 1]),
   );
 
   expect(violations).toEqual([]);

@@ -21,7 +21,7 @@ const CANONICAL_WORDS = new Map([
 
 /** Returns the exercises in `bodyArea` whose names contain every word of `query`. */
 export function searchExercises(query: string, bodyArea: BodyArea | null): Exercise[] {
-  const queryWords = tokenise(query);
+  const queryWords = tokenizeText(query);
   return EXERCISES.filter((exercise) => {
     if (bodyArea && !exercise.bodyAreas.includes(bodyArea)) return false;
     const searchText = buildSearchText(exercise);
@@ -31,10 +31,10 @@ export function searchExercises(query: string, bodyArea: BodyArea | null): Exerc
 
 /** Joins each name's words without spaces, so that "catcow" matches as "cat cow" does. */
 function buildSearchText({ name, sanskritName }: Exercise): string {
-  return [name, sanskritName ?? ''].map((text) => tokenise(text).join('')).join(' ');
+  return [name, sanskritName ?? ''].map((text) => tokenizeText(text).join('')).join(' ');
 }
 
-function tokenise(text: string): string[] {
+function tokenizeText(text: string): string[] {
   return text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')

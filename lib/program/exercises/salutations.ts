@@ -37,7 +37,7 @@ const CLOSING_PHASES: Phase[] = [
 ];
 
 // The voice skips phase cues while it speaks the instruction, so these instructions describe only
-// the first movement.
+// the first two movements.
 export const SALUTATIONS: Exercise[] = [
   {
     id: 'half_sun_salutation',
