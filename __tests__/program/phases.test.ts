@@ -1,13 +1,10 @@
 import { buildExerciseStep } from '@/lib/program/exercise-step';
-import type { Intensity, Phase } from '@/lib/program/types';
+import { sumDurationSec } from '@/lib/program/sections';
+import type { Intensity } from '@/lib/program/types';
 import { listExerciseStepViolations, listStepViolations } from './violations';
 
 function getPhases(exerciseId: string, intensity: Intensity = 'standard') {
   return buildExerciseStep({ kind: 'pose', exerciseId, durationSec: 240 }, null, intensity).phases;
-}
-
-function sumPhaseSec(phases: Phase[]) {
-  return phases.reduce((totalSec, phase) => totalSec + phase.durationSec, 0);
 }
 
 test('every flowing or breathing step lasts a whole number of cycles', () => {
@@ -22,7 +19,7 @@ test('every flowing or breathing step lasts a whole number of cycles', () => {
 test('the phases of a step add up to one cycle', () => {
   const violations = listExerciseStepViolations(
     ({ exercise: { motion }, phases }) =>
-      phases.length === 0 || (motion.type === 'flow' && sumPhaseSec(phases) === motion.cycleSec),
+      phases.length === 0 || (motion.type === 'flow' && sumDurationSec(phases) === motion.cycleSec),
   );
 
   expect(violations).toEqual([]);
@@ -56,5 +53,5 @@ test.each([
 ] as const)('%s at %s is cued when its clip moves', (exerciseId, intensity, expectedTimes) => {
   const phases = getPhases(exerciseId, intensity);
 
-  expect(phases.map((_, index) => sumPhaseSec(phases.slice(0, index)))).toEqual(expectedTimes);
+  expect(phases.map((_, index) => sumDurationSec(phases.slice(0, index)))).toEqual(expectedTimes);
 });

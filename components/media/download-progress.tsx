@@ -4,13 +4,14 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { formatMegabytes } from '@/lib/format';
+import { getPercent } from '@/lib/media/sizes';
 
 type Props = { receivedBytes: number; totalBytes: number };
 
 export function DownloadProgress({ receivedBytes, totalBytes }: Props): ReactNode {
   const isSizeKnown = totalBytes > 0;
   const fraction = isSizeKnown ? receivedBytes / totalBytes : 0;
-  const percent = Math.floor(fraction * 100);
+  const percent = isSizeKnown ? getPercent(receivedBytes, totalBytes) : 0;
   return (
     <View
       accessible

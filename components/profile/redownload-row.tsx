@@ -11,13 +11,14 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePackDownload } from '@/hooks/use-pack-download';
 import { formatMegabytes } from '@/lib/format';
 import type { MediaAsset } from '@/lib/media/schema';
+import { sumClipBytes } from '@/lib/media/sizes';
 
 function describePack(assets: MediaAsset[], wasJustChecked: boolean): string {
   const unavailableCount = assets.filter((asset) => asset.status !== 'ready').length;
   if (unavailableCount === assets.length) return 'None yet';
   if (unavailableCount > 0) return `${unavailableCount} missing`;
   if (wasJustChecked) return 'Up to date';
-  return formatMegabytes(assets.reduce((sum, asset) => sum + asset.bytes, 0));
+  return formatMegabytes(sumClipBytes(assets));
 }
 
 export function RedownloadRow(): ReactNode {

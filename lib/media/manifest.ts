@@ -19,10 +19,6 @@ export async function fetchManifest(api: ApiConnection, requiredKeys: string[]):
   return manifest;
 }
 
-export function getTotalBytes(manifest: Manifest): number {
-  return manifest.assets.reduce((total, clip) => total + clip.bytes, 0);
-}
-
 async function requestManifest(api: ApiConnection, signal: AbortSignal): Promise<Response> {
   // The body is streamed so that the idle timeout restarts with each chunk.
   const result = await createApiClient(api).GET('/media/manifest', { parseAs: 'stream', signal });

@@ -5,8 +5,9 @@ import { deleteUnlistedFiles, getClipPath, verifyFile } from '@/lib/media/clip-f
 import { downloadMissingClips } from '@/lib/media/download-queue';
 import { DownloadError, type DownloadFailure, getDownloadFailure } from '@/lib/media/failure';
 import type { MediaFileStore } from '@/lib/media/file-store';
-import { fetchManifest, getTotalBytes } from '@/lib/media/manifest';
+import { fetchManifest } from '@/lib/media/manifest';
 import type { MediaAsset } from '@/lib/media/schema';
+import { getPercent, sumClipBytes } from '@/lib/media/sizes';
 
 /** The smallest value that meets the target of benchmarks/download.ts. */
 export const DOWNLOAD_CONCURRENCY = 4;
@@ -65,15 +66,15 @@ export function createMediaStore({
     async function checkManifest(): Promise<void> {
       const checkId = ++latestCheckId;
       const result = await fetchManifest(api, listRequiredKeys()).then(
-        (manifest) => ({ totalBytes: getTotalBytes(manifest), failure: null }),
+        (manifest) => ({ totalBytes: sumClipBytes(manifest.assets), failure: null }),
         (error: unknown) => ({ failure: getDownloadFailure(error) }),
       );
       if (checkId === latestCheckId && get().status === 'idle') set(result);
     }
 
-    async function synchronisePack(): Promise<void> {
+    async function synchronizePack(): Promise<void> {
       const manifest = await fetchManifest(api, listRequiredKeys());
-      const totalBytes = getTotalBytes(manifest);
+      const totalBytes = sumClipBytes(manifest.assets);
       if (totalBytes !== get().totalBytes) set({ totalBytes, receivedBytes: 0 });
 
       const { assets, failure } = await downloadMissingClips(manifest.assets, {
@@ -95,7 +96,7 @@ export function createMediaStore({
       const { status, receivedBytes } = get();
       if (status === 'downloading') return latestDownload;
 
-      latestDownload = synchronisePack().then(
+      latestDownload = synchronizePack().then(
         () => set({ status: 'finished' }),
         (error: unknown) => set({ status: 'failed', failure: getDownloadFailure(error) }),
       );
@@ -130,8 +131,4 @@ export function createMediaStore({
       resolveClipUri,
     };
   });
-}
-
-function getPercent(bytes: number, totalBytes: number): number {
-  return Math.floor((100 * bytes) / totalBytes);
 }

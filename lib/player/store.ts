@@ -4,6 +4,7 @@ import { createCuePlayer } from '@/lib/player/cue-player';
 import { deriveCue } from '@/lib/player/cues';
 import {
   createPlayback,
+  hasEnded,
   type PauseReason,
   type Playback,
   type PlaybackEvent,
@@ -59,10 +60,10 @@ export function createPlayerStore(runtime: AppRuntime, dayIndex: number): Player
       };
     }
 
-    function handleStatusChange(status: Playback['status']): void {
+    function handleStatusChange(playback: Playback): void {
       stopEventSources?.();
-      stopEventSources = status === 'running' ? startEventSources() : null;
-      if (status === 'completed' || status === 'exited') soundPlayer.release();
+      stopEventSources = playback.status === 'running' ? startEventSources() : null;
+      if (hasEnded(playback)) soundPlayer.release();
     }
 
     function dispatchEvent(event: PlaybackEvent): void {
@@ -78,7 +79,7 @@ export function createPlayerStore(runtime: AppRuntime, dayIndex: number): Player
       }
       const result = recordChange(previous, playback);
       if (result) set({ result });
-      if (playback.status !== previous.status) handleStatusChange(playback.status);
+      if (playback.status !== previous.status) handleStatusChange(playback);
     }
 
     return {
